@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { doseMgSchema } from '../records/fields';
+import { CATALOG, INGREDIENTS, MEDICATION_FORMS, type CatalogMedication } from './catalog';
+import labels from './labels.generated.json';
+
+const catalogMedicationSchema: z.ZodMiniType<CatalogMedication> = z.strictObject({
+  id: z.string().check(z.regex(/^[a-z_]+$/)),
+  name: z.string().check(z.minLength(1)),
+  ingredient: z.enum(INGREDIENTS),
+  form: z.enum(MEDICATION_FORMS),
+  frequencyDays: z.literal([1, 7]),
+  doseStepsMg: z.array(doseMgSchema),
+  maxDoseMg: doseMgSchema,
+  minimumGapDays: z.nullable(z.literal([2, 3])),
+  hasLabel: z.boolean(),
+  isRanked: z.boolean(),
+  summary: z.string().check(z.minLength(1)),
+});
+
+it.each(CATALOG)('$id matches the catalog schema', (medication) => {
+  expect(catalogMedicationSchema.parse(medication)).toEqual(medication);
+});
+
+it.each(CATALOG)('$id lists its dose steps in ascending order', ({ doseStepsMg }) => {
+  expect(doseStepsMg).toEqual([...doseStepsMg].sort((first, second) => first - second));
+});
+
+it('has the same medication ids as the label data', () => {
+  expect(CATALOG.map(({ id }) => id).sort()).toEqual(Object.keys(labels).sort());
+});

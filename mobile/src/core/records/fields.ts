@@ -1,0 +1,58 @@
+import * as z from 'zod/mini';
+
+import { ALL_DATES } from '../dates';
+import { reportAs, type ValidationCode } from '../validation';
+
+export const MIN_WEIGHT_KG = 20;
+export const MAX_WEIGHT_KG = 400;
+export const MAX_DOSE_MG = 50;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2000;
+
+export const numberSchema = z.number(reportAs('number_required'));
+
+export function createIntegerSchema(min: number, max: number, code: ValidationCode) {
+  return numberSchema.check(
+    z.refine((value) => Number.isInteger(value) && value >= min && value <= max, reportAs(code)),
+  );
+}
+
+export const idSchema = z.string().check(z.minLength(1), z.maxLength(64));
+
+export const isoDateSchema = z.iso.date().check(z.refine((date) => date >= ALL_DATES.from));
+
+export const epochMsSchema = createIntegerSchema(
+  Date.parse(ALL_DATES.from),
+  Date.parse(ALL_DATES.to),
+  'invalid',
+);
+
+export const localPositionFields = {
+  utcOffsetMinutes: numberSchema.check(z.gte(-16 * 60), z.lte(16 * 60)),
+  localDate: isoDateSchema,
+};
+
+export const nameSchema = z
+  .string(reportAs('name_required'))
+  .check(
+    z.trim(),
+    z.minLength(1, reportAs('name_required')),
+    z.maxLength(MAX_NAME_LENGTH, reportAs('name_too_long')),
+  );
+
+export const noteSchema = z.nullable(
+  z.string().check(z.maxLength(MAX_NOTE_LENGTH, reportAs('note_too_long'))),
+);
+
+export const weightKgSchema = numberSchema.check(
+  z.gte(MIN_WEIGHT_KG, reportAs('weight_out_of_range')),
+  z.lte(MAX_WEIGHT_KG, reportAs('weight_out_of_range')),
+);
+
+export const doseMgSchema = numberSchema.check(
+  z.gt(0, reportAs('dose_out_of_range')),
+  z.lte(MAX_DOSE_MG, reportAs('dose_out_of_range')),
+);
+
+/** The import that created a record; null once the record is entered or edited in the app. */
+export const importIdSchema = z.nullable(idSchema);

@@ -1,0 +1,14 @@
+import * as z from 'zod/mini';
+
+import { epochMsSchema, idSchema, isoDateSchema, weightKgSchema } from './fields';
+
+/** Stores a file name, not a URI, because the iOS container path changes on each update. */
+export const photoSchema = z.object({
+  id: idSchema,
+  fileName: z.string().check(z.regex(/^[\w-]{1,64}\.jpg$/)),
+  takenOn: isoDateSchema,
+  weightKg: z.nullable(weightKgSchema),
+  createdAt: epochMsSchema,
+});
+
+export type Photo = z.infer<typeof photoSchema>;

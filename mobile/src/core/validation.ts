@@ -1,0 +1,54 @@
+import { safeParse, type ZodMiniType } from 'zod/mini';
+
+const VALIDATION_CODES = [
+  'invalid',
+  'number_required',
+  'name_required',
+  'name_too_long',
+  'note_too_long',
+  'dose_out_of_range',
+  'pain_out_of_range',
+  'severity_out_of_range',
+  'weight_out_of_range',
+  'interval_out_of_range',
+  'lead_out_of_range',
+  'negative_value',
+  'value_too_large',
+  'steps_out_of_range',
+  'target_not_positive',
+  'time_in_future',
+  'date_in_future',
+] as const;
+
+export type ValidationCode = (typeof VALIDATION_CODES)[number];
+
+/** The first violated rule of each field, keyed by the field's dotted path. */
+export type FieldErrors = Partial<Record<string, ValidationCode>>;
+
+export class ValidationError extends Error {
+  constructor(readonly fieldErrors: FieldErrors) {
+    super(`Validation failed: ${JSON.stringify(fieldErrors)}`);
+    this.name = 'ValidationError';
+  }
+}
+
+/** Builds the zod parameters that make a check report `code`. */
+export function reportAs(code: ValidationCode, fieldName?: string) {
+  return fieldName === undefined ? { error: code } : { error: code, path: [fieldName] };
+}
+
+export function getFieldErrors(schema: ZodMiniType, value: unknown): FieldErrors {
+  const fieldErrors: FieldErrors = {};
+  for (const issue of safeParse(schema, value).error?.issues ?? []) {
+    const code = VALIDATION_CODES.find((candidate) => candidate === issue.message);
+    fieldErrors[issue.path.join('.')] ??= code ?? 'invalid';
+  }
+  return fieldErrors;
+}
+
+/** Returns the parsed `value`, or throws a `ValidationError`. */
+export function validateRecord<Output>(schema: ZodMiniType<Output>, value: unknown): Output {
+  const result = safeParse(schema, value);
+  if (!result.success) throw new ValidationError(getFieldErrors(schema, value));
+  return result.data;
+}
