@@ -1,3 +1,9 @@
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`imported_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `metric_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
