@@ -1,4 +1,4 @@
-import { asc, between, count, desc, sql } from 'drizzle-orm';
+import { asc, between, count, desc, eq, gte, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/core/dates';
 import type { SideEffect } from '@/core/records/sideEffect';
@@ -10,6 +10,51 @@ export interface SideEffectSummary {
   kind: string;
   entryCount: number;
   averageSeverity: number;
+}
+
+export async function upsertSideEffect(db: Db, sideEffect: SideEffect): Promise<void> {
+  await db
+    .insert(sideEffectTable)
+    .values(sideEffect)
+    .onConflictDoUpdate({ target: sideEffectTable.id, set: sideEffect });
+}
+
+export async function deleteSideEffectById(db: Db, id: string): Promise<void> {
+  await db.delete(sideEffectTable).where(eq(sideEffectTable.id, id));
+}
+
+export async function findSideEffectById(db: Db, id: string): Promise<SideEffect | null> {
+  const [sideEffect] = await db.select().from(sideEffectTable).where(eq(sideEffectTable.id, id));
+  return sideEffect ?? null;
+}
+
+export function listNewestSideEffects(db: Db, limit: number): Promise<SideEffect[]> {
+  return db.select().from(sideEffectTable).orderBy(desc(sideEffectTable.occurredAt)).limit(limit);
+}
+
+/** Returns the side effects that occurred at or after `fromEpochMs`, newest first. */
+export function listSideEffectsSince(db: Db, fromEpochMs: number): Promise<SideEffect[]> {
+  return db
+    .select()
+    .from(sideEffectTable)
+    .where(gte(sideEffectTable.occurredAt, fromEpochMs))
+    .orderBy(desc(sideEffectTable.occurredAt));
+}
+
+/**
+ * Returns each kind ever logged, in index order. The recursion seeks the kind index once for each
+ * kind, whereas SELECT DISTINCT can scan every row.
+ */
+export async function listSideEffectKinds(db: Db): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    WITH RECURSIVE kinds(name) AS (
+      SELECT min(kind) FROM ${sideEffectTable}
+      UNION ALL
+      SELECT (SELECT min(kind) FROM ${sideEffectTable} WHERE kind > name)
+      FROM kinds WHERE name IS NOT NULL
+    )
+    SELECT name FROM kinds WHERE name IS NOT NULL`);
+  return rows.map(([kind]) => kind);
 }
 
 /** Returns the side effects whose local date is in `range`, oldest first. */
