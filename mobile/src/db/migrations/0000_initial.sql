@@ -85,4 +85,9 @@ CREATE TABLE `side_effects` (
 --> statement-breakpoint
 CREATE INDEX `side_effects_occurred_at` ON `side_effects` (`occurred_at`);--> statement-breakpoint
 CREATE INDEX `side_effects_local_date` ON `side_effects` (`local_date`,`occurred_at`);--> statement-breakpoint
-CREATE INDEX `side_effects_kind` ON `side_effects` (`kind`);
+CREATE INDEX `side_effects_kind` ON `side_effects` (`kind`);--> statement-breakpoint
+CREATE TABLE `visit_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL
+);
