@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+
+import { epochMsSchema, idSchema, isoDateSchema } from './fields';
+
+const labelWarningSchema = z.object({ title: z.string(), text: z.string() });
+
+export type LabelWarning = z.infer<typeof labelWarningSchema>;
+
+/** A medication's warnings as the server last gave them. An empty list is never valid. */
+export const cachedLabelSchema = z.object({
+  medicationId: idSchema,
+  warnings: z.array(labelWarningSchema).check(z.minLength(1)),
+  /** The date on which the text was last current with the label. */
+  updatedOn: isoDateSchema,
+  cachedAt: epochMsSchema,
+});
+
+export type CachedLabel = z.infer<typeof cachedLabelSchema>;
