@@ -1,9 +1,26 @@
+CREATE TABLE `cached_labels` (
+	`medication_id` text PRIMARY KEY NOT NULL,
+	`warnings` text NOT NULL,
+	`updated_on` text NOT NULL,
+	`cached_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `imports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`file_name` text NOT NULL,
 	`imported_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `insight_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`topic` text NOT NULL,
+	`request_summary` text NOT NULL,
+	`response` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `insight_logs_created_at` ON `insight_logs` (`created_at`);--> statement-breakpoint
+CREATE INDEX `insight_logs_topic` ON `insight_logs` (`topic`,`created_at`);--> statement-breakpoint
 CREATE TABLE `metric_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
@@ -50,6 +67,13 @@ CREATE TABLE `profile` (
 	`reminder_lead_hours` integer NOT NULL,
 	`are_reminders_paused` integer NOT NULL,
 	`shows_medication_in_reminders` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `quiz_results` (
+	`id` text PRIMARY KEY NOT NULL,
+	`answers` text NOT NULL,
+	`ranking` text NOT NULL,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
