@@ -1,0 +1,12 @@
+import * as z from 'zod/mini';
+
+import { idSchema, isoDateSchema } from './fields';
+import { medicationChoiceSchema } from './medication';
+
+/** The user skipped the dose due on `date`, and any dose still missed before it. Not a shot. */
+export const skippedDoseSchema = z.safeExtend(medicationChoiceSchema, {
+  id: idSchema,
+  date: isoDateSchema,
+});
+
+export type SkippedDose = z.infer<typeof skippedDoseSchema>;

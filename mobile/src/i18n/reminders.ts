@@ -1,0 +1,32 @@
+export const remindersText = {
+  channelName: 'Dose and refill reminders',
+  notification: {
+    /** `subject` is `shot` or `pill`, after the medication's name if the user shows it. */
+    dueTitle: (subject: string, day: string) => `Your ${subject} is due ${day}`,
+    dueBody: 'Tap to log it once it’s done.',
+    unloggedTitle: (subject: string) => `No ${subject} logged`,
+    followUpBody: (lastDate: string) =>
+      `One was due yesterday, and no dose has been logged since ${lastDate}. Open Pennant to review.`,
+    laterBody: (lastDate: string, day: string) =>
+      `No dose has been logged since ${lastDate}. By your schedule, one is due ${day}.`,
+    refillTitle: (medicationName: string | null) =>
+      medicationName ? `Time to refill ${medicationName}` : 'Time to plan a refill',
+    refillBody: (date: string) => `Your supply won’t cover the dose due on ${date}.`,
+    today: 'today',
+    tomorrow: 'tomorrow',
+    onDate: (date: string) => `on ${date}`,
+  },
+  denied: {
+    title: 'Reminders are off',
+    message: 'Allow notifications for Pennant in your phone’s settings to be reminded on time.',
+  },
+  undetermined: {
+    title: 'Want a reminder on dose day?',
+    message: 'Reminders are set on this phone, and don’t name your medication unless you ask.',
+    action: 'Turn on reminders',
+  },
+  failed: {
+    title: 'Reminders couldn’t be set',
+    message: 'Your entries are saved, but you may not be reminded of your next dose.',
+  },
+};
