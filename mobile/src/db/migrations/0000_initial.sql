@@ -110,6 +110,29 @@ CREATE TABLE `side_effects` (
 CREATE INDEX `side_effects_occurred_at` ON `side_effects` (`occurred_at`);--> statement-breakpoint
 CREATE INDEX `side_effects_local_date` ON `side_effects` (`local_date`,`occurred_at`);--> statement-breakpoint
 CREATE INDEX `side_effects_kind` ON `side_effects` (`kind`);--> statement-breakpoint
+CREATE TABLE `skipped_doses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medication_id` text NOT NULL,
+	`custom_name` text,
+	`form` text NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `skipped_doses_date` ON `skipped_doses` (`date`);--> statement-breakpoint
+CREATE TABLE `supplies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`medication_id` text NOT NULL,
+	`custom_name` text,
+	`form` text NOT NULL,
+	`container` text NOT NULL,
+	`dose_count` integer NOT NULL,
+	`counted_from` integer NOT NULL,
+	`opened_on` text,
+	`expires_on` text,
+	`refill_lead_days` integer,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `visit_questions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`text` text NOT NULL,
