@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 import { epochMsSchema, idSchema } from './fields';
 
 /** Both limits keep the questions within their space in the provider report. */
-export const MAX_QUESTION_COUNT = 8;
-export const MAX_QUESTION_LENGTH = 200;
+export const MAX_QUESTION_COUNT = 6;
+export const MAX_QUESTION_LENGTH = 160;
 
 /** A question that the user wants to ask their provider. */
 export const visitQuestionSchema = z.object({
