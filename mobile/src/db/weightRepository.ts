@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lte, type SQL } from 'drizzle-orm';
 
 import { ALL_DATES, type DateRange } from '@/core/dates';
 import type { WeightPoint } from '@/core/records/metric';
@@ -7,11 +7,17 @@ import type { Db } from './database';
 import { findProfile } from './profileRepository';
 import { metricTable } from './schema/metrics';
 
-function selectWeights(db: Db, range: DateRange) {
+function selectWeights(db: Db, range: DateRange, condition?: SQL) {
   return db
     .select({ date: metricTable.date, weightKg: metricTable.value })
     .from(metricTable)
-    .where(and(eq(metricTable.type, 'weight'), between(metricTable.date, range.from, range.to)));
+    .where(
+      and(
+        eq(metricTable.type, 'weight'),
+        between(metricTable.date, range.from, range.to),
+        condition,
+      ),
+    );
 }
 
 /** Returns the weights in `range`, oldest first. */
@@ -27,6 +33,29 @@ export async function findFirstWeight(db: Db, range = ALL_DATES): Promise<Weight
 /** Returns the weight with the latest date in `range`, which need not be the last one saved. */
 export async function findLatestWeight(db: Db, range = ALL_DATES): Promise<WeightPoint | null> {
   const [weight] = await selectWeights(db, range).orderBy(desc(metricTable.date)).limit(1);
+  return weight ?? null;
+}
+
+export async function findLowestWeight(db: Db, range: DateRange): Promise<WeightPoint | null> {
+  const [weight] = await selectWeights(db, range).orderBy(asc(metricTable.value)).limit(1);
+  return weight ?? null;
+}
+
+export async function findHighestWeight(db: Db, range: DateRange): Promise<WeightPoint | null> {
+  const [weight] = await selectWeights(db, range)
+    .orderBy(desc(metricTable.value), asc(metricTable.date))
+    .limit(1);
+  return weight ?? null;
+}
+
+export async function findFirstWeightAtMost(
+  db: Db,
+  range: DateRange,
+  maxWeightKg: number,
+): Promise<WeightPoint | null> {
+  const [weight] = await selectWeights(db, range, lte(metricTable.value, maxWeightKg))
+    .orderBy(asc(metricTable.date))
+    .limit(1);
   return weight ?? null;
 }
 

@@ -1,0 +1,37 @@
+import { pluralize } from './plural';
+
+export const goalsText = {
+  title: 'Goals',
+  save: 'Save goals',
+  saved: 'Goals saved',
+  targetWeight: 'Target weight',
+  dailyTargets: 'Daily targets',
+  dailyTargetsHint: 'All optional. Your provider can help you choose them.',
+  invitation: {
+    title: 'Set a goal',
+    message: 'Choose a target weight to see your progress and a projected date.',
+  },
+  goalTitle: (weight: string) => `Goal ${weight}`,
+  remaining: (weight: string) => `${weight} to go`,
+  reached: 'Reached',
+  completed: (percent: number) => `${percent}% of the way`,
+  start: 'Start',
+  current: 'Now',
+  target: 'Goal',
+  projection: {
+    datePrefix: 'Around ',
+    dateSuffix: ' at your current pace',
+    noDate: 'No projected date at current pace',
+    beyondHorizon: 'More than 2 years',
+    beyondHorizonDetail:
+      'That’s at your pace of the last 4 weeks, and it updates with each weight.',
+    reachedDetail: 'You reached your goal. Congratulations!',
+    steadyDetail:
+      'Your weight has held steady or risen over the last 4 weeks. Plateaus are common.',
+    missingWeights: (count: number) =>
+      `Log ${pluralize(count, 'more weight')} to see a projected date`,
+    missingWeightsDetail: 'It takes weights from 3 different days in the last 4 weeks.',
+    earlyEstimate: 'This is an early estimate, from under 2 weeks of weights.',
+    pace: (weeklyChange: string) => `Your pace over the last 4 weeks is ${weeklyChange} a week.`,
+  },
+};

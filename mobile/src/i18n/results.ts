@@ -1,0 +1,91 @@
+import { MIN_PATTERN_ENTRIES, MIN_PATTERN_SHOTS, MIN_PATTERN_SITES } from '@/core/patterns';
+import { MAX_PAIN } from '@/core/records/shot';
+import { MAX_SEVERITY } from '@/core/records/sideEffect';
+
+import { pluralize } from './plural';
+
+function countEntries(count: number): string {
+  return pluralize(count, 'entry', 'entries');
+}
+
+function describeDayAfterShot(day: number): string {
+  return day === 0 ? 'on shot day' : `${pluralize(day, 'day')} after a shot`;
+}
+
+export const resultsText = {
+  weight: {
+    totalChange: 'Total change',
+    change: 'Change',
+    percent: 'Percent',
+    perWeek: 'Per week',
+    noValue: '–',
+    noValueSpoken: 'not enough weights yet',
+    rangeLabel: 'Time range',
+    ranges: {
+      month: { label: '1M', accessibilityLabel: '1 month' },
+      quarter: { label: '3M', accessibilityLabel: '3 months' },
+      year: { label: '1Y', accessibilityLabel: '1 year' },
+      all: { label: 'All', accessibilityLabel: 'All time' },
+    },
+    emptyTitle: 'Your trend starts with a weight',
+    emptyMessage: 'Log your weight now and then to see it change, colored by dose.',
+    emptyRange: 'No weights in this range',
+    singleSummary: (weight: string) => `Weight chart with one weight: ${weight}.`,
+    summary: (first: string, last: string) => `Weight chart, from ${first} to ${last}.`,
+    weightOnDate: (weight: string, date: string) => `${weight} on ${date}`,
+  },
+  doses: {
+    title: 'Results by dose',
+    none: 'Log a shot or pill to see what happened at each dose.',
+    since: (date: string) => `Since ${date}`,
+    perWeek: (change: string) => `${change} a week`,
+    noResult: 'Needs 2 weights',
+    showEarlier: 'Show earlier doses',
+  },
+  severity: {
+    title: 'Side effects by week',
+    period: (weekCount: number) => `Last ${weekCount} weeks`,
+    none: 'None logged in these weeks.',
+    explanation: `Average severity, from 1 to ${MAX_SEVERITY}. Tap a week to read it.`,
+    chartSummary: 'Average side-effect severity by week',
+    weekOf: (date: string) => `Week of ${date}`,
+    noEntries: 'none logged',
+    describeWeek: (average: string, count: number) =>
+      `${average} of ${MAX_SEVERITY}, ${countEntries(count)}`,
+  },
+  averages: {
+    title: 'Daily averages',
+    period: (dayCount: number) => `Last ${dayCount} days`,
+    none: 'Log water, protein or another daily metric to see its average.',
+    loggedDays: (count: number) => `${pluralize(count, 'day')} logged`,
+    target: (amount: string) => `Target ${amount}`,
+  },
+  patterns: {
+    title: 'Side effects by day after shot',
+    kindTitle: (name: string) => `${name} by day after shot`,
+    kindLabel: 'Side effect',
+    period: (shotCount: number) => `Last ${shotCount} shots`,
+    dayLabel: (day: number) => (day === 0 ? 'Shot' : `+${day}`),
+    describeDay: (day: number, count: number) =>
+      `${countEntries(count)} ${describeDayAfterShot(day)}`,
+    describePeak(peakDays: readonly number[], entryCount: number) {
+      const [day = 0] = peakDays;
+      const finding =
+        peakDays.length === 1
+          ? `Most often ${describeDayAfterShot(day)}`
+          : 'No single day stands out';
+      return `${finding}, from ${countEntries(entryCount)}.`;
+    },
+    tooFewShots: (shotCount: number) =>
+      `A pattern needs ${MIN_PATTERN_SHOTS} shots. You’ve logged ${shotCount} so far.`,
+    tooFewEntries: (shotCount: number) =>
+      `A pattern needs the same side effect ${MIN_PATTERN_ENTRIES} times in the days after your last ${shotCount} shots. None has come up that often.`,
+  },
+  pain: {
+    title: 'Pain by site',
+    basis: (ratingCount: number) => `From ${ratingCount} rated shots`,
+    average: (pain: string) => `${pain} of ${MAX_PAIN}`,
+    ratings: (count: number) => pluralize(count, 'rating'),
+    tooFewRatings: `Rate the pain of ${MIN_PATTERN_ENTRIES} shots at each of ${MIN_PATTERN_SITES} sites to compare them.`,
+  },
+};
