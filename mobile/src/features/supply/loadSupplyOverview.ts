@@ -1,0 +1,54 @@
+import { addDays, type IsoDate } from '@/core/dates';
+import { isSameMedication, type MedicationChoice } from '@/core/records/medication';
+import type { Schedule } from '@/core/schedule';
+import { countUsableDoses, findRunOutDate, type SupplyUsage } from '@/core/supplyUsage';
+import type { Db } from '@/db/database';
+import { findProfile } from '@/db/profileRepository';
+
+import { loadSchedule } from '../schedule/loadSchedule';
+import { loadSupplyUsages } from './loadSupplyUsages';
+
+/** The totals over the supplies of the current medication. */
+export interface SupplySummary {
+  medication: MedicationChoice;
+  usages: SupplyUsage[];
+  remainingCount: number;
+  /** The first due date without a dose. Null until the medication has a schedule. */
+  runOutDate: IsoDate | null;
+  /** Null when the newest supply has no refill reminder. */
+  refillDate: IsoDate | null;
+}
+
+export interface SupplyOverview {
+  usages: SupplyUsage[];
+  /** Null when the current medication has no supply. */
+  summary: SupplySummary | null;
+}
+
+export function summarizeSupply(
+  allUsages: readonly SupplyUsage[],
+  medication: MedicationChoice,
+  schedule: Schedule | null,
+  today: IsoDate,
+): SupplySummary | null {
+  const usages = allUsages.filter(({ supply }) => isSameMedication(supply, medication));
+  const newestSupply = usages.at(-1)?.supply;
+  if (!newestSupply) return null;
+
+  const runOutDate = schedule && findRunOutDate(usages, schedule, today);
+  const leadDays = newestSupply.refillLeadDays;
+  return {
+    medication,
+    usages,
+    remainingCount: countUsableDoses(usages, today),
+    runOutDate,
+    refillDate: runOutDate !== null && leadDays !== null ? addDays(runOutDate, -leadDays) : null,
+  };
+}
+
+export async function loadSupplyOverview(db: Db, today: IsoDate): Promise<SupplyOverview> {
+  const usages = await loadSupplyUsages(db);
+  const medication = usages.length > 0 ? (await findProfile(db))?.medication : null;
+  if (!medication) return { usages, summary: null };
+  return { usages, summary: summarizeSupply(usages, medication, await loadSchedule(db), today) };
+}
