@@ -4,21 +4,13 @@ import type { FileStore } from '@/services/fileStore';
 export function createBrowserFileStore(): FileStore {
   const blobUrls: string[] = [];
 
-  function storeBlob(blob: Blob, fileName: string): string {
-    const blobUrl = URL.createObjectURL(blob);
-    blobUrls.push(blobUrl);
-    return `${blobUrl}#${encodeURIComponent(fileName)}`;
-  }
-
   return {
     async writeExport(fileName, write) {
       const chunks: BlobPart[] = [];
       await write((bytes) => chunks.push(bytes.slice()));
-      return storeBlob(new Blob(chunks), fileName);
-    },
-    async copyToExport(sourceUri, fileName) {
-      const response = await fetch(sourceUri);
-      return storeBlob(await response.blob(), fileName);
+      const blobUrl = URL.createObjectURL(new Blob(chunks));
+      blobUrls.push(blobUrl);
+      return `${blobUrl}#${encodeURIComponent(fileName)}`;
     },
     async clearCache() {
       for (const blobUrl of blobUrls.splice(0)) URL.revokeObjectURL(blobUrl);

@@ -1,10 +1,8 @@
 import type { FileStore } from '@/services/fileStore';
 
 export interface FakeFileStore extends FileStore {
-  /** The content of each written export, by URI. */
+  /** The content of each export, by URI. */
   writtenFiles: Map<string, Uint8Array>;
-  /** The source URI of each copied export, by URI. */
-  copiedFiles: Map<string, string>;
   /** A longer export fails as it would on a full disk. */
   freeByteCount: number;
   /** While set, every method rejects with it. */
@@ -18,7 +16,6 @@ function toExportUri(fileName: string): string {
 export function createFakeFileStore(): FakeFileStore {
   const fileStore: FakeFileStore = {
     writtenFiles: new Map(),
-    copiedFiles: new Map(),
     freeByteCount: Infinity,
     error: null,
     async writeExport(fileName, write) {
@@ -35,15 +32,9 @@ export function createFakeFileStore(): FakeFileStore {
       fileStore.writtenFiles.set(toExportUri(fileName), content);
       return toExportUri(fileName);
     },
-    async copyToExport(sourceUri, fileName) {
-      if (fileStore.error) throw fileStore.error;
-      fileStore.copiedFiles.set(toExportUri(fileName), sourceUri);
-      return toExportUri(fileName);
-    },
     async clearCache() {
       if (fileStore.error) throw fileStore.error;
       fileStore.writtenFiles.clear();
-      fileStore.copiedFiles.clear();
     },
   };
   return fileStore;

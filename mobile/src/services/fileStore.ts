@@ -9,20 +9,12 @@ export type AppendBytes = (bytes: Uint8Array) => void;
 export interface FileStore {
   /** Returns the URI of a file with the chunks that `write` appends. A failure leaves no file. */
   writeExport(fileName: string, write: (append: AppendBytes) => Promise<void>): Promise<string>;
-  /** Copies the file at `sourceUri` to an export named `fileName` and returns its URI. */
-  copyToExport(sourceUri: string, fileName: string): Promise<string>;
-  /** Deletes the exports and the copies that the pickers and the printer leave in the cache. */
+  /** Deletes the exports and the copies that the document picker and the printer leave in the cache. */
   clearCache(): Promise<void>;
 }
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-const CACHE_DIRECTORY_NAMES = [
-  EXPORT_DIRECTORY_NAME,
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-  'Print',
-];
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
 function prepareExportFile(fileName: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
@@ -48,11 +40,6 @@ export function createFileStore(): FileStore {
       } finally {
         handle.close();
       }
-      return file.uri;
-    },
-    async copyToExport(sourceUri, fileName) {
-      const file = prepareExportFile(fileName);
-      await new File(sourceUri).copy(file);
       return file.uri;
     },
     async clearCache() {
