@@ -27,7 +27,7 @@ export interface SideEffectTable {
   rows: SideEffectRow[];
 }
 
-const MIN_SEVERE_SEVERITY = 4;
+export const MIN_SEVERE_SEVERITY = 4;
 
 function getDoseKey(shot: Shot): string {
   return `${getMedicationKey(shot)} ${shot.doseMg}`;
