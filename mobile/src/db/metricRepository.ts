@@ -1,4 +1,4 @@
-import { and, asc, between, count, eq, ne, sql } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { DateRange, IsoDate } from '@/core/dates';
 import type { DailyTotal } from '@/core/metricSummary';
@@ -34,6 +34,17 @@ export function listMetricEntries(
     .from(metricTable)
     .where(and(eq(metricTable.date, date), type && eq(metricTable.type, type)))
     .orderBy(asc(metricTable.createdAt));
+}
+
+/** Returns the values of the `limit` newest entries of `type`, newest first. */
+export async function listNewestValues(db: Db, type: MetricType, limit: number): Promise<number[]> {
+  const rows = await db
+    .select({ value: metricTable.value })
+    .from(metricTable)
+    .where(eq(metricTable.type, type))
+    .orderBy(desc(metricTable.date), desc(metricTable.createdAt))
+    .limit(limit);
+  return rows.map((row) => row.value);
 }
 
 /** Returns the dates in `range` that have an entry of any type. */
