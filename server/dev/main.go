@@ -23,7 +23,7 @@ import (
 	"pennant/server/internal/purchase"
 )
 
-var defaultEnvironment = map[string]string{ //nolint:gosec // The secret signs only development tokens.
+var defaultEnvironment = map[string]string{
 	"DATABASE_URL":           "postgres://127.0.0.1:5432/pennant_dev",
 	"SIGNING_SECRET":         "development-only-signing-secret-0000",
 	"REGISTRATIONS_PER_HOUR": "10000",

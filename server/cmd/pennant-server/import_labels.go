@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"os"
@@ -14,7 +13,7 @@ import (
 )
 
 // importLabels saves the labels of the file at path that are newer than the stored ones.
-func importLabels(ctx context.Context, path string, environment map[string]string, output io.Writer) (err error) {
+func importLabels(ctx context.Context, path string, environment map[string]string, output io.Writer) error {
 	settings, err := config.LoadDatabase(environment)
 	if err != nil {
 		return err
@@ -28,7 +27,7 @@ func importLabels(ctx context.Context, path string, environment map[string]strin
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, db.Close()) }()
+	defer db.Close()
 
 	savedCount, err := db.SaveNewerLabels(ctx, labels)
 	if err != nil {

@@ -32,14 +32,13 @@ func main() {
 }
 
 func runCommand(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
-	switch {
-	case len(arguments) == 0:
+	if len(arguments) == 0 {
 		return serveAPI(ctx, environment, output)
-	case len(arguments) == 2 && arguments[0] == "import-labels":
-		return importLabels(ctx, arguments[1], environment, output)
-	default:
+	}
+	if len(arguments) != 2 || arguments[0] != "import-labels" {
 		return errUsage
 	}
+	return importLabels(ctx, arguments[1], environment, output)
 }
 
 func serveAPI(ctx context.Context, environment map[string]string, output io.Writer) error {

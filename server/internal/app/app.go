@@ -3,7 +3,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -52,17 +51,19 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	}
 	app := &App{config: cfg, dependencies: dependencies, db: db}
 	if app.catalog, err = seedCatalog(ctx, db); err != nil {
-		return nil, errors.Join(err, db.Close())
+		db.Close()
+		return nil, err
 	}
 	if app.handler, err = app.buildHandler(); err != nil {
-		return nil, errors.Join(err, db.Close())
+		db.Close()
+		return nil, err
 	}
 	return app, nil
 }
 
 // Close closes the database pool.
-func (a *App) Close() error {
-	return a.db.Close()
+func (a *App) Close() {
+	a.db.Close()
 }
 
 // seedCatalog saves the embedded labels, except where an operator has imported a newer one.

@@ -30,13 +30,13 @@ const (
 )
 
 // Run serves on the configured address until ctx is cancelled.
-func Run(ctx context.Context, cfg config.Config, dependencies Dependencies) (err error) {
+func Run(ctx context.Context, cfg config.Config, dependencies Dependencies) error {
 	gin.SetMode(gin.ReleaseMode)
 	app, err := New(ctx, cfg, dependencies)
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, app.Close()) }()
+	defer app.Close()
 
 	address := net.JoinHostPort(cfg.ListenHost, strconv.Itoa(int(cfg.Port)))
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)

@@ -57,17 +57,19 @@ func Open(ctx context.Context, settings config.Database) (*DB, error) {
 
 	db := &DB{orm: orm, pool: pool}
 	if err := db.Ping(ctx); err != nil {
-		return nil, errors.Join(err, db.Close())
+		db.Close()
+		return nil, err
 	}
 	if err := db.applyMigrations(ctx); err != nil {
-		return nil, errors.Join(fmt.Errorf("apply migrations: %w", err), db.Close())
+		db.Close()
+		return nil, fmt.Errorf("apply migrations: %w", err)
 	}
 	return db, nil
 }
 
-// Close closes the pool.
-func (db *DB) Close() error {
-	return db.pool.Close()
+// Close closes the pool. Its only possible error is a connection that was already broken.
+func (db *DB) Close() {
+	_ = db.pool.Close()
 }
 
 // Ping checks that the database answers.

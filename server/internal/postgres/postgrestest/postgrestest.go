@@ -37,7 +37,7 @@ func CreateDatabase(ctx context.Context) (Database, error) {
 }
 
 // NewDatabase creates a Database that is dropped when the test ends.
-func NewDatabase(t testing.TB) Database {
+func NewDatabase(t *testing.T) Database {
 	t.Helper()
 	database, err := CreateDatabase(t.Context())
 	require.NoError(t, err)
@@ -51,7 +51,7 @@ func (d Database) Drop(ctx context.Context) error {
 }
 
 // StartOutage refuses new connections to the database and terminates its open ones.
-func (d Database) StartOutage(t testing.TB) {
+func (d Database) StartOutage(t *testing.T) {
 	t.Helper()
 	require.NoError(t, executeAsAdmin(t.Context(), "ALTER DATABASE "+d.name+" ALLOW_CONNECTIONS false"))
 	require.NoError(t, executeAsAdmin(t.Context(),
@@ -59,13 +59,13 @@ func (d Database) StartOutage(t testing.TB) {
 }
 
 // EndOutage accepts connections again.
-func (d Database) EndOutage(t testing.TB) {
+func (d Database) EndOutage(t *testing.T) {
 	t.Helper()
 	require.NoError(t, executeAsAdmin(t.Context(), "ALTER DATABASE "+d.name+" ALLOW_CONNECTIONS true"))
 }
 
 // Connect opens a connection that is closed when the test ends.
-func (d Database) Connect(t testing.TB) *pgx.Conn {
+func (d Database) Connect(t *testing.T) *pgx.Conn {
 	t.Helper()
 	connection, err := pgx.Connect(t.Context(), d.URL)
 	require.NoError(t, err)
