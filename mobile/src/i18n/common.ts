@@ -27,11 +27,16 @@ export const commonText = {
     message: 'Your entries are safe on this phone. Try again in a moment.',
   },
   saveFailed: 'Couldn’t save. Check your phone’s free space and try again.',
+  fixFields: 'Not saved yet. Check the marked field.',
+  deleteFailed: 'Couldn’t delete it. Try again.',
+  linkFailed: 'Couldn’t open that on this phone.',
+  stone: 'Stone',
+  pounds: 'Pounds',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
   },
   entryMissing: {
     title: 'This entry is gone',

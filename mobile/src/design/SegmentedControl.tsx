@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import type { ChoiceOption } from './Chip';
+import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { useTheme } from './useTheme';
+
+interface SegmentedControlProps<Value> {
+  /** Spoken by screen readers. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { colors, scheme } = useTheme();
+  const selectedColor = scheme === 'light' ? colors.surface : colors.background;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.track }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.accessibilityLabel}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && { backgroundColor: selectedColor }]}>
+              <AppText
+                variant={isSelected ? 'label' : 'bodyStrong'}
+                tone={isSelected ? 'text' : 'mutedText'}
+                align="center"
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.pill },
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.pill },
+  label: { fontSize: 14 },
+});
