@@ -1,8 +1,8 @@
 const UNTRANSPILED_PACKAGES = [
-  '(jest-)?react-native.*',
-  '@react-native.*',
-  'expo.*',
-  '@expo.*',
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  'expo[^/]*',
+  '@expo[^/]*',
   'lucide-react-native',
   'standard-navigation',
 ];
@@ -11,7 +11,11 @@ const sharedConfig = {
   roots: ['<rootDir>/mobile', '<rootDir>/dev'],
   testEnvironment: '<rootDir>/dev/testing/environment.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
-  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
 };
 
 function createTransform(platform) {

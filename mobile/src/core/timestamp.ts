@@ -24,3 +24,10 @@ export function createLocalTimestamp(date: IsoDate, time: ClockTime): Timestamp 
 export function getTimestampTime({ epochMs, utcOffsetMinutes }: Timestamp): ClockTime {
   return toClockTime(epochMs, utcOffsetMinutes);
 }
+
+/** Returns the default timestamp of a new entry: `now`, or the same wall-clock time on `date`. */
+export function createEntryTimestamp(now: Date, date?: IsoDate): Timestamp {
+  const timestamp = createTimestamp(now);
+  if (date === undefined || date === timestamp.localDate) return timestamp;
+  return createLocalTimestamp(date, getTimestampTime(timestamp));
+}

@@ -18,6 +18,8 @@ const VALIDATION_CODES = [
   'target_not_positive',
   'time_in_future',
   'date_in_future',
+  'dose_count_out_of_range',
+  'weekday_required',
 ] as const;
 
 export type ValidationCode = (typeof VALIDATION_CODES)[number];

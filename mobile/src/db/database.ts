@@ -31,6 +31,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       // For `get`, Drizzle expects the first row in place of the list, or undefined without one.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from the third argument; the second is a batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -9,6 +9,7 @@ import { MAX_DAILY_STEPS } from '@/core/records/metric';
 import { MAX_INTERVAL_DAYS, MAX_LEAD_HOURS } from '@/core/records/profile';
 import { MAX_PAIN } from '@/core/records/shot';
 import { MAX_SEVERITY } from '@/core/records/sideEffect';
+import { MAX_SUPPLY_DOSE_COUNT } from '@/core/records/supply';
 import type { WeightUnit } from '@/core/units';
 import type { ValidationCode } from '@/core/validation';
 
@@ -38,5 +39,7 @@ export function createValidationMessages(
     target_not_positive: 'Enter a target above 0, or leave it empty.',
     time_in_future: 'That time is in the future.',
     date_in_future: 'That date is in the future.',
+    dose_count_out_of_range: `Enter a whole number from 1 to ${MAX_SUPPLY_DOSE_COUNT}.`,
+    weekday_required: 'Choose at least one day.',
   };
 }

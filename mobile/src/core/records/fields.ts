@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { ALL_DATES } from '../dates';
+import { ALL_DATES, type IsoDate } from '../dates';
 import { reportAs, type ValidationCode } from '../validation';
 
 export const MIN_WEIGHT_KG = 20;
@@ -56,3 +56,13 @@ export const doseMgSchema = numberSchema.check(
 
 /** The import that created a record; null once the record is entered or edited in the app. */
 export const importIdSchema = z.nullable(idSchema);
+
+/** Converts typed text to a stored note: trimmed, and null when empty. */
+export function toNote(text: string): string | null {
+  return text.trim() || null;
+}
+
+/** Returns `value` if it is a valid date. For route parameters, which a deep link can set freely. */
+export function parseOptionalDate(value: unknown): IsoDate | undefined {
+  return isoDateSchema.safeParse(value).data;
+}

@@ -1,0 +1,83 @@
+import { openDatabase } from '@/db/database';
+import { findProfile } from '@/db/profileRepository';
+import { createApiClient } from '@/services/apiClient';
+import { readDeviceLocale } from '@/services/deviceLocale';
+import { createHaptics } from '@/services/haptics';
+import { createIdGenerator } from '@/services/idGenerator';
+import { createKeyValueStore } from '@/services/keyValueStore';
+import { createNetwork } from '@/services/network';
+import type { Services } from '@/services/services';
+import { openSqliteConnection } from '@/services/sqliteConnection';
+import { createViewCapture } from '@/services/viewCapture';
+
+import { createFakeBilling } from '../fakeBilling';
+import { createFakeNotifier } from '../fakeNotifier';
+import { createFakeAuthenticator } from '../fakes/fakeAuthenticator';
+import { createFakeScreenPrivacy } from '../fakes/fakeScreenPrivacy';
+import { createFakeSystemLinks } from '../fakes/fakeSystemLinks';
+import { createFakeTokenStore } from '../fakes/fakeTokenStore';
+import { createFaultyConnection } from '../fakes/faultyConnection';
+import { insertHistory } from '../insertHistory';
+import type { LaunchOptions } from '../launchOptions';
+import { loadDemoHistory } from '../loadDemoHistory';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserDocumentPicker } from './browserDocumentPicker';
+import { createBrowserFileSharer } from './browserFileSharer';
+import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserPhotoStore } from './browserPhotoStore';
+import { createBrowserPrinter } from './browserPrinter';
+
+async function openSeededConnection(services: Services, { history, failingSql }: LaunchOptions) {
+  const connection = createFaultyConnection(await openSqliteConnection());
+  const database = await openDatabase(connection);
+  if (history && !(await database.read(findProfile))) {
+    await database.write((db) =>
+      typeof history === 'string'
+        ? loadDemoHistory(services, db, history)
+        : insertHistory(db, history),
+    );
+  }
+  connection.failingSqlPattern = failingSql ? new RegExp(failingSql, 'i') : null;
+  return connection;
+}
+
+/** The real services that work in a browser, and a stand-in for each of the others. */
+export function createBrowserServices(apiBaseUrl: string, options: LaunchOptions) {
+  const clockOffsetMs = options.now ? new Date(options.now).getTime() - Date.now() : 0;
+  const clock = { now: () => new Date(Date.now() + clockOffsetMs) };
+  const billing = createFakeBilling(clock);
+  if (options.plan) billing.grantPlan(options.plan);
+
+  const openConnection: Services['openConnection'] = () => openSeededConnection(services, options);
+  const services = {
+    openConnection,
+    locale: readDeviceLocale(),
+    DateTimePicker: BrowserDateTimePicker,
+    apiClient: createApiClient({ baseUrl: apiBaseUrl, fetch: (request) => fetch(request) }),
+    authenticator: createFakeAuthenticator(),
+    billing,
+    clock,
+    documentPicker: createBrowserDocumentPicker(),
+    fileSharer: createBrowserFileSharer(),
+    fileStore: createBrowserFileStore(),
+    haptics: createHaptics(),
+    idGenerator: createIdGenerator(),
+    keyValueStore: createKeyValueStore(),
+    network: createNetwork(),
+    notifier: createFakeNotifier(options.notificationPermission ?? 'granted'),
+    photoPicker: createBrowserPhotoPicker(),
+    photoStore: createBrowserPhotoStore(),
+    printer: createBrowserPrinter(),
+    screenPrivacy: createFakeScreenPrivacy(),
+    systemLinks: createFakeSystemLinks(),
+    tokenStore: createFakeTokenStore(),
+    viewCapture: createViewCapture(),
+  } satisfies Services;
+  return services;
+}
+
+declare global {
+  /** The running preview's services, for browser tests and the console. */
+  var pennantServices: ReturnType<typeof createBrowserServices>;
+}

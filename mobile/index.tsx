@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { Root } from '@/Root';
+import { createPhoneServices } from '@/services/createPhoneServices';
+
+void preventAutoHideAsync();
+
+const services = createPhoneServices(process.env.EXPO_PUBLIC_API_URL);
+
+function App() {
+  return <Root services={services} />;
+}
+
+registerRootComponent(App);

@@ -1,0 +1,50 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { DialogHost } from '@/design/DialogHost';
+import { ToastHost } from '@/design/ToastHost';
+import { useAppContext } from '@/features/runtime/useAppContext';
+import { useForeground } from '@/features/runtime/useForeground';
+import { useHasProfile } from '@/features/runtime/useProfile';
+import { shellText } from '@/i18n/shell';
+
+import { FailureScreen } from './FailureScreen';
+import { useDayTracking } from './useDayTracking';
+import { useStackOptions } from './useStackOptions';
+
+/** A component of its own, so that its updates do not render the navigator again. */
+function AppLifecycle() {
+  const { entitlementStore } = useAppContext();
+  useDayTracking();
+  useForeground(() => void entitlementStore.getState().refresh());
+  useEffect(() => {
+    hideSplashScreen();
+    void entitlementStore.getState().refresh();
+  }, [entitlementStore]);
+  return null;
+}
+
+export function RootLayout() {
+  const { dialogStore, toastStore } = useAppContext();
+  const hasProfile = useHasProfile();
+  return (
+    <>
+      <AppLifecycle />
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost store={toastStore} />
+      <DialogHost store={dialogStore} />
+    </>
+  );
+}
+
+export function RootErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <FailureScreen {...shellText.crashed} onRetry={() => void retry()} />;
+}

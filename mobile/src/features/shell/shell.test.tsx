@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@dev/testing/renderApp';
+import { press, setAppState } from '@dev/testing/userActions';
+
+it('opens on Today for a user with a profile', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('sends a deep link to onboarding on a fresh install', async () => {
+  const app = await renderApp({ profile: null, url: '/' });
+
+  expect(app.getPathname()).toBe('/onboarding');
+});
+
+it('updates the date on foreground', async () => {
+  const app = await renderApp();
+
+  app.clock.setNow(new Date('2027-01-13T08:00'));
+  await setAppState('active');
+
+  expect(screen.getByText('Wednesday, January 13')).toBeOnTheScreen();
+});
+
+it('offers each kind of entry behind the add button', async () => {
+  await renderApp();
+
+  await press('Add an entry');
+
+  for (const name of ['Shot', 'Weight', 'Side effect', 'Photo', 'Water']) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+});

@@ -1,0 +1,9 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { useTheme } from '@/design/useTheme';
+
+/** Each screen draws its own header. */
+export function useStackOptions(): NativeStackNavigationOptions {
+  const { colors } = useTheme();
+  return { headerShown: false, contentStyle: { backgroundColor: colors.background } };
+}

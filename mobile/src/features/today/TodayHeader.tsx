@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { countDaysBetween, DAYS_PER_WEEK } from '@/core/dates';
+import { findFirstShot } from '@/db/shotRepository';
+import { AppText } from '@/design/AppText';
+import { IconButton } from '@/design/IconButton';
+import { Column, Row } from '@/design/layout';
+import { useFormatter, useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { todayText } from '@/i18n/today';
+
+export function TodayHeader() {
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const { data: firstShot } = useRecordQuery({
+    key: ['firstShot'],
+    recordKinds: ['shots'],
+    load: findFirstShot,
+  });
+
+  const captionParts = [formatDate(today, 'longWeekdayMonthDay')];
+  if (firstShot) {
+    const elapsedDays = Math.max(0, countDaysBetween(firstShot.localDate, today));
+    captionParts.push(todayText.treatmentWeek(Math.floor(elapsedDays / DAYS_PER_WEEK) + 1));
+  }
+
+  return (
+    <Row>
+      <Column fill>
+        <AppText variant="caption" tone="onHero">
+          {captionParts.join(' · ')}
+        </AppText>
+        <AppText variant="display" tone="onHero" role="heading">
+          {todayText.title}
+        </AppText>
+      </Column>
+      <IconButton
+        icon={Settings}
+        variant="hero"
+        label={todayText.settings}
+        onPress={() => router.push('/settings')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,5 @@
+export const todayText = {
+  title: 'Today',
+  settings: 'Settings',
+  treatmentWeek: (weekNumber: number) => `Week ${weekNumber}`,
+};
