@@ -23,6 +23,8 @@ const (
 	// idleConnTimeout is below the 5 s keep-alive of llama.cpp and vLLM, so a call never reuses a
 	// connection that the model server is closing.
 	idleConnTimeout = 4 * time.Second
+	// connectionBufferBytes fits the headers. Each call holds two buffers for as long as the model runs.
+	connectionBufferBytes = 512
 )
 
 // Client implements insight.Model.
@@ -54,7 +56,12 @@ type choice struct {
 // prompt reaches only the configured host.
 func NewClient(settings config.Model) *Client {
 	return &Client{settings: settings, httpClient: &http.Client{
-		Transport:     &http.Transport{MaxIdleConnsPerHost: settings.Concurrency, IdleConnTimeout: idleConnTimeout},
+		Transport: &http.Transport{
+			MaxIdleConnsPerHost: settings.Concurrency,
+			IdleConnTimeout:     idleConnTimeout,
+			ReadBufferSize:      connectionBufferBytes,
+			WriteBufferSize:     connectionBufferBytes,
+		},
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}}
 }

@@ -11,11 +11,14 @@ import (
 // report a refusal as ordinary text, so it cannot be detected otherwise.
 const RefusalSentinel = "CANNOT_ANSWER"
 
+// typicalLabelBytes presizes the system message, whose growth otherwise dominates the allocations of a request.
+const typicalLabelBytes = 3500
+
 const instructions = `You write short, calm notes for an adult who uses an app to track GLP-1 medication.
 
 Rules:
 - Use only the facts and guidance below. Add no other medical claim, number or source.
-- Never give dose advice. Do not suggest a dose, or starting, stopping, skipping, delaying, repeating, switching or changing one. The prescriber decides every dose, so refer missed or late doses to them.
+- Never give dose advice. Do not suggest a dose, or starting, stopping, skipping, delaying, repeating, switching or changing one. The prescriber decides every dose, so refer missed or late doses to them. The one exception is a label warning below that says to stop, which you may repeat as written.
 - Never diagnose, and never say what caused a symptom or that it is harmless.
 - Recommend no medicine or supplement.
 - Say when to contact a provider, using the red flags that fit the log.
@@ -42,11 +45,12 @@ func BuildPrompt(query Query) Prompt {
 	return Prompt{System: buildSystemMessage(query), User: buildUserMessage(query)}
 }
 
-// buildSystemMessage puts the constant text first, which lets a model server reuse its prefix cache.
-func buildSystemMessage(query Query) string {
+// systemPrefix starts every system message, which lets a model server reuse its prefix cache.
+var systemPrefix = buildSystemPrefix()
+
+func buildSystemPrefix() string {
 	var message strings.Builder
 	message.WriteString(instructions)
-
 	message.WriteString("\nGeneral guidance:\n")
 	writeItems(&message, EatingGuidance...)
 	writeItems(&message, fluidLimitGuidance)
@@ -55,17 +59,24 @@ func buildSystemMessage(query Query) string {
 	}
 	message.WriteString("\nRed flags, whatever the severity score:\n")
 	writeItems(&message, redFlags...)
+	return message.String()
+}
 
+func buildSystemMessage(query Query) string {
 	if query.Label == nil || query.Label.Source == nil {
-		message.WriteString("\nNo label applies. Keep to the general guidance, say that it is general, " +
-			"and state nothing about a specific medication.\n")
-		return message.String()
+		return systemPrefix + "\nNo label applies. Keep to the general guidance, say that it is general, " +
+			"and state nothing about a specific medication.\n"
 	}
+	var message strings.Builder
+	message.Grow(len(systemPrefix) + typicalLabelBytes)
+	message.WriteString(systemPrefix)
 	message.WriteString("\nLabel facts:\n")
 	writeItems(&message, query.Label.Facts...)
 	message.WriteString("\nLabel warnings:\n")
 	for _, warning := range query.Label.Warnings {
-		writeItems(&message, warning.Title+": "+warning.Text)
+		for _, part := range []string{"- ", warning.Title, ": ", warning.Text, "\n"} {
+			message.WriteString(part)
+		}
 	}
 	return message.String()
 }

@@ -20,7 +20,7 @@ func (deviceRow) TableName() string { return "devices" }
 
 // CreateDevice inserts a device without a purchase.
 func (db *DB) CreateDevice(ctx context.Context, id string, expiresAt time.Time) error {
-	return db.runOperation(ctx, func(session *gorm.DB) error {
+	return db.runSession(ctx, func(session *gorm.DB) error {
 		return session.Create(&deviceRow{ID: id, ExpiresAt: expiresAt}).Error
 	})
 }
@@ -28,22 +28,22 @@ func (db *DB) CreateDevice(ctx context.Context, id string, expiresAt time.Time) 
 // HasDevice reports whether the device exists.
 func (db *DB) HasDevice(ctx context.Context, id string) (bool, error) {
 	var exists bool
-	err := db.runOperation(ctx, func(session *gorm.DB) error {
-		return session.Raw(HasDeviceSQL, id).Row().Scan(&exists)
+	err := runOperation(ctx, func(ctx context.Context) error {
+		return db.pool.QueryRowContext(ctx, HasDeviceSQL, id).Scan(&exists)
 	})
 	return exists, err
 }
 
 // DeleteDevice deletes the device. Its purchase remains, with the purchase's request count.
 func (db *DB) DeleteDevice(ctx context.Context, id string) error {
-	return db.runOperation(ctx, func(session *gorm.DB) error {
+	return db.runSession(ctx, func(session *gorm.DB) error {
 		return session.Delete(&deviceRow{}, "id = ?", id).Error
 	})
 }
 
 // DeleteExpiredDevices deletes the devices whose token expired before cutoff.
 func (db *DB) DeleteExpiredDevices(ctx context.Context, cutoff time.Time) error {
-	return db.runOperation(ctx, func(session *gorm.DB) error {
+	return db.runSession(ctx, func(session *gorm.DB) error {
 		return session.Delete(&deviceRow{}, "expires_at < ?", cutoff).Error
 	})
 }

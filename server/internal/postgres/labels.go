@@ -24,7 +24,7 @@ func (labelRow) TableName() string { return "labels" }
 // ListLabels implements label.Repository.
 func (db *DB) ListLabels(ctx context.Context) ([]label.Label, error) {
 	var rows []labelRow
-	err := db.runOperation(ctx, func(session *gorm.DB) error { return session.Order("medication_id").Find(&rows).Error })
+	err := db.runSession(ctx, func(session *gorm.DB) error { return session.Order("medication_id").Find(&rows).Error })
 	if err != nil {
 		return nil, err
 	}
@@ -43,7 +43,7 @@ func (db *DB) SaveNewerLabels(ctx context.Context, labels []label.Label) (int, e
 		rows[index] = labelRow(entry)
 	}
 	var savedCount int
-	err := db.runOperation(ctx, func(session *gorm.DB) error {
+	err := db.runSession(ctx, func(session *gorm.DB) error {
 		result := session.Clauses(clause.OnConflict{
 			UpdateAll: true,
 			Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("excluded.updated_at > labels.updated_at")}},

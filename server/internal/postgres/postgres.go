@@ -74,7 +74,7 @@ func (db *DB) Close() {
 
 // Ping checks that the database answers.
 func (db *DB) Ping(ctx context.Context) error {
-	return db.runOperation(ctx, func(session *gorm.DB) error { return session.Exec("SELECT 1").Error })
+	return runOperation(ctx, db.pool.PingContext)
 }
 
 // applyMigrations holds an advisory lock, so replicas can start at the same time.
@@ -91,11 +91,17 @@ func (db *DB) applyMigrations(ctx context.Context) error {
 	return err
 }
 
-// runOperation runs operation under operationTimeout and wraps its error in ErrUnavailable.
-func (db *DB) runOperation(ctx context.Context, operation func(session *gorm.DB) error) error {
+// runSession runs operation on a GORM session, through runOperation.
+func (db *DB) runSession(ctx context.Context, operation func(session *gorm.DB) error) error {
+	return runOperation(ctx, func(ctx context.Context) error { return operation(db.orm.WithContext(ctx)) })
+}
+
+// runOperation runs operation under operationTimeout and wraps its error in ErrUnavailable. The two
+// constant statements of every insight request use it with the pool, since GORM would rebuild their text.
+func runOperation(ctx context.Context, operation func(ctx context.Context) error) error {
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
-	if err := operation(db.orm.WithContext(ctx)); err != nil {
+	if err := operation(ctx); err != nil {
 		return fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
 	return nil

@@ -23,7 +23,7 @@ func (purchaseRow) TableName() string { return "purchases" }
 // LinkPurchase implements purchase.Repository.
 func (db *DB) LinkPurchase(ctx context.Context, deviceID string, record purchase.Record) (time.Time, error) {
 	var stored purchaseRow
-	err := db.runOperation(ctx, func(session *gorm.DB) error {
+	err := db.runSession(ctx, func(session *gorm.DB) error {
 		return session.Transaction(func(tx *gorm.DB) error {
 			// The device is locked before the purchase, as in ReserveQuotaSQL, to prevent a deadlock.
 			linked := deviceRow{ID: deviceID}
@@ -62,7 +62,7 @@ func savePurchase(tx *gorm.DB, record purchase.Record) error {
 
 // DeleteExpiredPurchases deletes the purchases that expired before cutoff and have no device.
 func (db *DB) DeleteExpiredPurchases(ctx context.Context, cutoff time.Time) error {
-	return db.runOperation(ctx, func(session *gorm.DB) error {
+	return db.runSession(ctx, func(session *gorm.DB) error {
 		return session.
 			Where("expires_at < ?", cutoff).
 			Where("NOT EXISTS (SELECT FROM devices WHERE devices.purchase_id_hash = purchases.id_hash)").

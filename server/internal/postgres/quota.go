@@ -39,10 +39,10 @@ SELECT id_hash, available_count FROM quota`
 // ReserveQuota implements insight.QuotaRepository.
 func (db *DB) ReserveQuota(ctx context.Context, deviceID string, now time.Time) (insight.Reservation, error) {
 	reservation := insight.Reservation{DeviceID: deviceID, UsageDate: now.UTC().Truncate(24 * time.Hour)}
-	err := db.runOperation(ctx, func(session *gorm.DB) error {
-		return session.
-			Raw(ReserveQuotaSQL, deviceID, now, reservation.UsageDate, insight.DeviceDailyLimit, insight.PurchaseDailyLimit).
-			Row().Scan(&reservation.PurchaseIDHash, &reservation.AvailableCount)
+	err := runOperation(ctx, func(ctx context.Context) error {
+		return db.pool.
+			QueryRowContext(ctx, ReserveQuotaSQL, deviceID, now, reservation.UsageDate, insight.DeviceDailyLimit, insight.PurchaseDailyLimit).
+			Scan(&reservation.PurchaseIDHash, &reservation.AvailableCount)
 	})
 	if errors.Is(err, sql.ErrNoRows) {
 		return insight.Reservation{}, insight.ErrSubscriptionRequired
@@ -57,7 +57,7 @@ func (db *DB) RefundQuota(ctx context.Context, reservation insight.Reservation) 
 			Where("usage_date = ? AND request_count > 0", reservation.UsageDate).
 			Update("request_count", gorm.Expr("request_count - 1")).Error
 	}
-	return db.runOperation(ctx, func(session *gorm.DB) error {
+	return db.runSession(ctx, func(session *gorm.DB) error {
 		return session.Transaction(func(tx *gorm.DB) error {
 			if err := decrementCount(tx.Model(&deviceRow{ID: reservation.DeviceID})); err != nil {
 				return err
