@@ -1,0 +1,153 @@
+import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
+import { AMBIGUOUS_WEIGHTS_CSV, SHOTSY_CSV } from '@dev/testing/importFiles';
+import { renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
+import { press } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
+
+import { ALL_DATES } from '@/core/dates';
+import { countShots } from '@/db/shotRepository';
+import { listWeights } from '@/db/weightRepository';
+
+async function chooseFile(app: TestApp, text: string) {
+  const document = createFakeDocument('history.csv', text);
+  app.documentPicker.nextDocument = document;
+  await press(/^Choose (a|another) file$/);
+  return document;
+}
+
+async function openPreview(text: string): Promise<TestApp> {
+  const app = await renderApp({ url: '/import' });
+  await chooseFile(app, text);
+  return app;
+}
+
+it('previews the counts and the date range without writing', async () => {
+  const app = await openPreview(SHOTSY_CSV);
+
+  expect(screen.getByText('9 entries')).toBeOnTheScreen();
+  expect(screen.getByText('Jun 4, 2026 – Jun 18, 2026')).toBeOnTheScreen();
+  expect(await app.database.read(countShots)).toBe(0);
+});
+
+it('lists a skipped row with its reason', async () => {
+  await openPreview('Date,Weight (kg)\n2026-06-04,90\n2026-06-05,900');
+
+  expect(screen.getByText('The weight must be between 20 kg and 400 kg')).toBeOnTheScreen();
+  expect(screen.getByText('Row 3 · Weight (kg) · “900”')).toBeOnTheScreen();
+});
+
+it('imports on confirmation', async () => {
+  const app = await openPreview(SHOTSY_CSV);
+
+  await press('Import 9 entries');
+
+  expect(screen.getByText('Added 9 entries')).toBeOnTheScreen();
+  expect(await app.database.read(countShots)).toBe(3);
+});
+
+it('asks each question with an example and applies the answers', async () => {
+  const app = await openPreview(AMBIGUOUS_WEIGHTS_CSV);
+
+  expect(screen.getByText('02/06/2026')).toBeOnTheScreen();
+  await press(/Jun 2, 2026/);
+  expect(screen.getByText('190.4')).toBeOnTheScreen();
+  await press(/Pounds/);
+  await press('Import 2 entries');
+
+  const [weight] = await app.database.read((db) => listWeights(db, ALL_DATES));
+  expect(weight).toEqual({ date: '2026-06-02', weightKg: expect.closeTo(86.36, 2) });
+});
+
+it('lets the answers be changed from the preview', async () => {
+  await openPreview(AMBIGUOUS_WEIGHTS_CSV);
+  await press(/Day first/);
+  await press(/Kilograms/);
+
+  await press(/Change my answers/);
+
+  expect(screen.getByText('Which date is this?')).toBeOnTheScreen();
+});
+
+it('offers no import for a file that is already imported', async () => {
+  const app = await openPreview(SHOTSY_CSV);
+  await press('Import 9 entries');
+
+  await chooseFile(await restartApp(app, '/import'), SHOTSY_CSV);
+
+  expect(screen.getByText('Nothing new to add')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
+});
+
+it('undoes the last import after a restart', async () => {
+  const app = await openPreview(SHOTSY_CSV);
+  await press('Import 9 entries');
+  await restartApp(app, '/import');
+
+  await press('Undo import');
+  await press('Remove');
+
+  expect(await app.database.read(countShots)).toBe(0);
+  expect(screen.queryByText('Last import')).toBeNull();
+});
+
+it('keeps the preview after a failed write, so that a retry succeeds', async () => {
+  const app = await openPreview(SHOTSY_CSV);
+  app.connection.failingSqlPattern = /insert into "metric_entries"/;
+  await press('Import 9 entries');
+  expect(screen.getByText('Nothing was imported')).toBeOnTheScreen();
+
+  app.connection.failingSqlPattern = null;
+  await press('Import 9 entries');
+
+  expect(screen.getByText('Added 9 entries')).toBeOnTheScreen();
+});
+
+it('names the row that makes a file unreadable', async () => {
+  await openPreview('Date,Weight\n2026-06-04,"90\n2026-06-05,89');
+
+  expect(screen.getByText(/^Row 2 has a quotation mark/)).toBeOnTheScreen();
+});
+
+it('refuses a file over 20 MB without reading it', async () => {
+  const app = await renderApp({ url: '/import' });
+  const readText = jest.fn();
+  app.documentPicker.nextDocument = { ...createFakeDocument('big.csv', ''), size: 21e6, readText };
+
+  await press('Choose a file');
+
+  expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
+  expect(readText).not.toHaveBeenCalled();
+});
+
+it('deletes its copy of the file', async () => {
+  const document = await chooseFile(await renderApp({ url: '/import' }), SHOTSY_CSV);
+
+  expect(document.isReleased).toBe(true);
+});
+
+it('says so when the picker fails', async () => {
+  const app = await renderApp({ url: '/import' });
+  app.documentPicker.error = new Error('The provider is unavailable');
+
+  await press('Choose a file');
+
+  expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
+});
+
+it('stays on the start when the picker is cancelled', async () => {
+  await renderApp({ url: '/import' });
+
+  await press('Choose a file');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
+});
+
+it('returns to onboarding after an import without a profile', async () => {
+  const app = await renderApp({ url: '/import', profile: null });
+  await chooseFile(app, SHOTSY_CSV);
+
+  await press('Import 9 entries');
+
+  expect(app.getPathname()).toBe('/onboarding');
+  expect(await app.database.read(countShots)).toBe(3);
+});

@@ -1,0 +1,108 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import FileText from 'lucide-react-native/icons/file-text';
+import { StyleSheet } from 'react-native';
+
+import { getTotalCount } from '@/core/import/importSummary';
+import { AppText, Caption } from '@/design/AppText';
+import { Banner } from '@/design/Banner';
+import { Card } from '@/design/Card';
+import { EmptyState } from '@/design/EmptyState';
+import { Column, Divider } from '@/design/layout';
+import { ListCard, ListRow } from '@/design/List';
+import { spacing } from '@/design/tokens';
+import { useFormatter } from '@/features/runtime/useAppContext';
+import { importText } from '@/i18n/import';
+
+import type { ImportPreview } from './previewImport';
+import { RecordCountList } from './RecordCountList';
+import type { ImportAnswers, ParsedState } from './useImportFlow';
+
+const text = importText.preview;
+
+/** A file can have any number of columns. */
+const MAX_LISTED_COLUMN_COUNT = 20;
+
+function formatAnswers({ dateOrder, weightUnit, waterUnit }: ImportAnswers): string {
+  const { questions } = importText;
+  return [
+    dateOrder && questions.dateOrder[dateOrder],
+    weightUnit && questions.weightUnit[weightUnit],
+    waterUnit && questions.waterUnit[waterUnit],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function NewRecordsCard({
+  preview: { counts, dateRange, duplicateCount },
+}: {
+  preview: ImportPreview;
+}) {
+  const formatter = useFormatter();
+  if (!dateRange) {
+    return duplicateCount > 0 ? (
+      <EmptyState icon={CircleCheck} accent="green" {...text.nothingNew} />
+    ) : (
+      <EmptyState icon={FileSearch} accent="amber" {...text.nothingReadable} />
+    );
+  }
+  const from = formatter.formatDate(dateRange.from, 'monthDayYear');
+  const to = formatter.formatDate(dateRange.to, 'monthDayYear');
+  return (
+    <>
+      <Card style={styles.card}>
+        <Column accessible style={styles.total}>
+          <Caption>{text.readyLabel}</Caption>
+          <AppText variant="display">{text.entryCount(formatter, getTotalCount(counts))}</AppText>
+          <AppText tone="mutedText">{text.dateRange(from, to)}</AppText>
+        </Column>
+        <Divider />
+        <RecordCountList counts={counts} />
+      </Card>
+      {duplicateCount > 0 && <Banner message={text.duplicates(formatter, duplicateCount)} />}
+    </>
+  );
+}
+
+interface ImportSummaryProps {
+  state: ParsedState;
+  onChangeAnswers: () => void;
+}
+
+/** What the file is and what importing it would add. */
+export function ImportSummary({ state, onChangeAnswers }: ImportSummaryProps) {
+  const { format, ignoredColumns } = state.preview.analysis;
+  const answerText = formatAnswers(state.answers);
+  const columnNames = ignoredColumns.slice(0, MAX_LISTED_COLUMN_COUNT);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={FileText}
+          accent="slate"
+          title={state.file.name}
+          subtitle={importText.formatNames[format]}
+        />
+        {answerText !== '' && (
+          <ListRow
+            title={importText.questions.change}
+            subtitle={answerText}
+            onPress={onChangeAnswers}
+          />
+        )}
+      </ListCard>
+      <NewRecordsCard preview={state.preview} />
+      {columnNames.length > 0 && (
+        <Banner
+          message={text.ignoredColumns(columnNames, ignoredColumns.length - columnNames.length)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: spacing.xs },
+  total: { paddingBottom: spacing.gap },
+});
