@@ -8,6 +8,8 @@ import type { Shot } from './records/shot';
 import type { SkippedDose } from './records/skippedDose';
 import { createWeekdayRule, getNextWeekdayDate, type WeekdayRule } from './weekdaySchedule';
 
+const MAX_MOVE_DAYS = 60;
+
 export type Recurrence =
   | { basis: 'history' | 'default' | 'fixed_interval'; intervalDays: number }
   | ({ basis: 'weekdays' } & WeekdayRule);
@@ -39,6 +41,10 @@ export interface ScheduleInput {
 
 type SeriesPosition = Pick<Schedule, 'previousDate' | 'nextDate'>;
 
+function getLatestDate(...dates: IsoDate[]): IsoDate {
+  return dates.reduce((latest, date) => (date > latest ? date : latest));
+}
+
 function getFollowingDate(
   recurrence: Recurrence,
   date: IsoDate,
@@ -55,7 +61,7 @@ function advancePosition(recurrence: Recurrence, position: SeriesPosition): Seri
 }
 
 /** Returns the label's minimum gap, or 1 without one, at most the profile's interval. */
-export function getMinimumGapDays(medication: MedicationChoice, intervalDays: number): number {
+function getMinimumGapDays(medication: MedicationChoice, intervalDays: number): number {
   const labelDays = findCatalogMedication(medication.medicationId)?.minimumGapDays;
   return Math.min(labelDays ?? 1, intervalDays);
 }
@@ -114,10 +120,7 @@ export function computeSchedule(input: ScheduleInput): Schedule | null {
     lastDoseDate,
     skippedDose,
     nextDate: position.nextDate,
-    previousDate:
-      skippedDose && skippedDose.date > position.previousDate
-        ? skippedDose.date
-        : position.previousDate,
+    previousDate: getLatestDate(position.previousDate, skippedDose?.date ?? lastDoseDate),
     isMoved: position.nextDate === movedDate,
   };
 }
@@ -139,6 +142,21 @@ export function listDueDates(schedule: Schedule, range: DateRange): IsoDate[] {
     if (date >= range.from) dates.push(date);
   }
   return dates;
+}
+
+/** Returns the date that a skip records: the last overdue date, or else the next one. */
+export function getSkipDate(schedule: Schedule, today: IsoDate): IsoDate {
+  const overdueDates = listDueDates(schedule, { from: schedule.nextDate, to: addDays(today, -1) });
+  return overdueDates.at(-1) ?? schedule.nextDate;
+}
+
+/** Returns the dates to which the next dose can move: none inside the label's minimum gap. */
+export function getMoveRange(schedule: Schedule, today: IsoDate): DateRange {
+  const { medication, lastDoseDate, skippedDose, nextDate } = schedule;
+  const afterMinimumGap = addDays(lastDoseDate, getMinimumGapDays(medication, Infinity));
+  const afterSkip = skippedDose ? addDays(skippedDose.date, 1) : today;
+  const from = getLatestDate(today, afterMinimumGap, afterSkip);
+  return { from, to: addDays(getLatestDate(from, nextDate), MAX_MOVE_DAYS) };
 }
 
 export type DoseStatus = 'upcoming' | 'due_today' | 'taken_today' | 'overdue';

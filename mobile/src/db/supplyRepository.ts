@@ -16,6 +16,11 @@ export async function deleteSupplyById(db: Db, id: string): Promise<void> {
   await db.delete(supplyTable).where(eq(supplyTable.id, id));
 }
 
+export async function findSupplyById(db: Db, id: string): Promise<Supply | null> {
+  const [supply] = await db.select().from(supplyTable).where(eq(supplyTable.id, id));
+  return supply ?? null;
+}
+
 /** Returns every supply, in the order in which shots draw from them. */
 export function listSupplies(db: Db): Promise<Supply[]> {
   return db

@@ -1,3 +1,5 @@
+import { pluralize } from './plural';
+
 export const remindersText = {
   channelName: 'Dose and refill reminders',
   notification: {
@@ -16,6 +18,18 @@ export const remindersText = {
     tomorrow: 'tomorrow',
     onDate: (date: string) => `on ${date}`,
   },
+  settings: {
+    title: 'Reminders',
+    pause: 'Pause reminders',
+    pauseHint: 'None are sent until you turn this off',
+    time: 'Reminder time',
+    lead: 'Advance notice',
+    describeLead: (hours: number) =>
+      hours === 0 ? 'No advance notice' : `${pluralize(hours, 'hour')} before`,
+    leadPreset: (hours: number) => (hours === 0 ? 'None' : `${hours} h`),
+    showName: 'Name the medication',
+    showNameHint: 'Others could read it on your lock screen',
+  },
   denied: {
     title: 'Reminders are off',
     message: 'Allow notifications for Pennant in your phone’s settings to be reminded on time.',
@@ -25,6 +39,10 @@ export const remindersText = {
     message: 'Reminders are set on this phone, and don’t name your medication unless you ask.',
     action: 'Turn on reminders',
   },
+  decline: 'No reminders',
+  declined: 'Reminders paused',
+  permissionFailed: 'Couldn’t ask for permission. Try again.',
+  settingsFailed: 'Couldn’t open your phone’s settings.',
   failed: {
     title: 'Reminders couldn’t be set',
     message: 'Your entries are saved, but you may not be reminded of your next dose.',

@@ -1,23 +1,17 @@
 import { toLocalDate, type IsoDate } from '@/core/dates';
-import type { Locale } from '@/core/locale';
-import type { Database, Db } from '@/db/database';
+import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
-import { createFormatter } from '@/i18n/formatter';
-import type { Notifier } from '@/services/notifier';
 
+import type { AppContext } from '../runtime/appContext';
 import { loadSchedule } from '../schedule/loadSchedule';
 import { summarizeSupply } from '../supply/loadSupplyOverview';
 import { loadSupplyUsages } from '../supply/loadSupplyUsages';
 import { buildNotifications, type ReminderSources } from './buildNotifications';
-import type { ReminderStore } from './reminderStore';
 
-interface ReminderContext {
-  database: Database;
-  clock: { now(): Date };
-  locale: Locale;
-  notifier: Notifier;
-  reminderStore: ReminderStore;
-}
+type ReminderContext = Pick<
+  AppContext,
+  'database' | 'clock' | 'formatter' | 'notifier' | 'reminderStore'
+>;
 
 /** Returns null when there is nothing to remind of. */
 async function loadReminderSources(db: Db, today: IsoDate): Promise<ReminderSources | null> {
@@ -30,7 +24,7 @@ async function loadReminderSources(db: Db, today: IsoDate): Promise<ReminderSour
 }
 
 async function replaceNotifications(context: ReminderContext): Promise<void> {
-  const { database, clock, notifier, reminderStore } = context;
+  const { database, clock, formatter, notifier, reminderStore } = context;
   // Reading precedes cancelling, so that a failed read keeps the pending reminders.
   const sources = await database.read((db) => loadReminderSources(db, toLocalDate(clock.now())));
   await notifier.cancelAll();
@@ -39,7 +33,6 @@ async function replaceNotifications(context: ReminderContext): Promise<void> {
   reminderStore.setState({ permission });
   if (!sources || permission !== 'granted') return;
 
-  const formatter = createFormatter(context.locale);
   for (const { id, date, title, body } of buildNotifications(sources, formatter, clock.now())) {
     await notifier.schedule(id, date, title, body);
   }

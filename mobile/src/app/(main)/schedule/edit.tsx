@@ -1,0 +1,1 @@
+export { SchedulePatternScreen as default } from '@/features/schedule/SchedulePatternScreen';

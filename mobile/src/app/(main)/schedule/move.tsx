@@ -1,0 +1,1 @@
+export { MoveDoseScreen as default } from '@/features/schedule/MoveDoseScreen';

@@ -1,0 +1,1 @@
+export { SupplyFormScreen as default } from '@/features/supply/SupplyFormScreen';

@@ -1,0 +1,1 @@
+export { SupplyScreen as default } from '@/features/supply/SupplyScreen';

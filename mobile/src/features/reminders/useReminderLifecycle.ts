@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAppContext } from '../runtime/useAppContext';
+import { useForeground } from '../runtime/useForeground';
+import { getNotificationRoute } from './notificationId';
+import { rescheduleReminders } from './rescheduleReminders';
+
+function openNotificationRoute(notificationId: string): void {
+  const route = getNotificationRoute(notificationId);
+  if (route === '/' && router.canDismiss()) router.dismissTo(route);
+  else router.navigate(route);
+}
+
+/**
+ * Routes notification taps, and reschedules on launch and on each foreground, since the time zone
+ * or the permission may have changed. Mount it once, inside the navigator.
+ */
+export function useReminderLifecycle(): void {
+  const context = useAppContext();
+  useForeground(() => void rescheduleReminders(context));
+  useEffect(() => {
+    void rescheduleReminders(context);
+    return context.notifier.subscribeToTaps(openNotificationRoute);
+  }, [context]);
+}

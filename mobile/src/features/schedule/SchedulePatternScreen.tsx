@@ -1,0 +1,169 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+
+import { findCatalogMedication } from '@/core/catalog/catalog';
+import { matchesFrequency } from '@/core/missedDose';
+import { MAX_INTERVAL_DAYS, SCHEDULE_MODES } from '@/core/records/profile';
+import type { Recurrence } from '@/core/schedule';
+import { createWeekdayRule, getShortestWeekdayGap } from '@/core/weekdaySchedule';
+import { AppText, Caption } from '@/design/AppText';
+import { Banner } from '@/design/Banner';
+import { Card } from '@/design/Card';
+import { Chip } from '@/design/Chip';
+import { Column, Row } from '@/design/layout';
+import { ListCard } from '@/design/List';
+import { Stepper } from '@/design/Stepper';
+import { FieldError } from '@/design/TextField';
+import { spacing } from '@/design/tokens';
+import { Touchable } from '@/design/Touchable';
+import { useTheme } from '@/design/useTheme';
+import { scheduleText } from '@/i18n/schedule';
+
+import { FormScreen } from '../forms/FormScreen';
+import { useForm, type Form } from '../forms/useForm';
+import { useAppContext } from '../runtime/useAppContext';
+import { useProfile } from '../runtime/useProfile';
+import { formatWeekday, listWeekdays } from './describeSchedule';
+import { getPatternErrors, saveSchedulePattern, type SchedulePattern } from './saveSchedulePattern';
+
+const text = scheduleText.edit;
+
+interface FieldProps {
+  form: Form<SchedulePattern>;
+}
+
+function ModeField({ form }: FieldProps) {
+  const { colors } = useTheme();
+  return (
+    <Column role="radiogroup" aria-label={text.title}>
+      <ListCard>
+        {SCHEDULE_MODES.map((scheduleMode) => {
+          const isSelected = scheduleMode === form.values.scheduleMode;
+          const Indicator = isSelected ? CircleCheck : Circle;
+          return (
+            <Touchable
+              key={scheduleMode}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => form.updateValues({ scheduleMode })}
+            >
+              <Row gap="gap" style={styles.mode}>
+                <Indicator color={isSelected ? colors.primary : colors.outline} size={24} />
+                <Column fill>
+                  <AppText variant="bodyStrong">{scheduleText.modeNames[scheduleMode]}</AppText>
+                  <Caption>{scheduleText.modeDescriptions[scheduleMode]}</Caption>
+                </Column>
+              </Row>
+            </Touchable>
+          );
+        })}
+      </ListCard>
+    </Column>
+  );
+}
+
+function IntervalField({ form }: FieldProps) {
+  const { scheduleMode, intervalDays } = form.values;
+  const label = scheduleMode === 'history' ? text.historyInterval : text.interval;
+  return (
+    <Card>
+      <AppText variant="bodyStrong">{label}</AppText>
+      <Stepper
+        label={label}
+        value={intervalDays}
+        valueText={scheduleText.describeInterval(intervalDays)}
+        min={1}
+        max={MAX_INTERVAL_DAYS}
+        onChange={(value) => form.updateValues({ intervalDays: value })}
+      />
+      {scheduleMode === 'history' && <Caption>{text.historyHint}</Caption>}
+    </Card>
+  );
+}
+
+function WeekdaysField({ form }: FieldProps) {
+  const { formatter, locale } = useAppContext();
+  const selected = form.values.scheduleWeekdays;
+
+  function toggleWeekday(weekday: number): void {
+    const others = selected.filter((candidate) => candidate !== weekday);
+    const scheduleWeekdays = selected.includes(weekday) ? others : [...others, weekday].sort();
+    form.updateValues({ scheduleWeekdays });
+  }
+
+  return (
+    <Card>
+      <AppText variant="bodyStrong">{text.weekdays}</AppText>
+      <Row wrap>
+        {listWeekdays(locale.firstWeekday).map((weekday) => (
+          <Chip
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(formatter, weekday, 'shortWeekday')}
+            accessibilityLabel={formatWeekday(formatter, weekday, 'weekday')}
+            isSelected={selected.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.weekday}
+          />
+        ))}
+      </Row>
+      <FieldError message={form.getError('scheduleWeekdays')} />
+    </Card>
+  );
+}
+
+/** Says where `pattern` departs from the current medication's label. */
+function LabelNotice({ pattern }: { pattern: SchedulePattern }) {
+  const { scheduleMode, scheduleWeekdays, intervalDays } = pattern;
+  const medication = findCatalogMedication(useProfile().medication?.medicationId ?? '');
+  const usesWeekdays = scheduleMode === 'weekdays';
+  if (!medication?.hasLabel || (usesWeekdays && scheduleWeekdays.length === 0)) return null;
+
+  const { name, frequencyDays, minimumGapDays } = medication;
+  const recurrence: Recurrence = usesWeekdays
+    ? { basis: 'weekdays', ...createWeekdayRule(scheduleWeekdays, minimumGapDays) }
+    : { basis: 'fixed_interval', intervalDays };
+  if (matchesFrequency(recurrence, frequencyDays)) return null;
+
+  const message = text.labelDiffers(name, frequencyDays);
+  const shortestGap = usesWeekdays ? getShortestWeekdayGap(scheduleWeekdays) : intervalDays;
+  if (minimumGapDays === null || shortestGap >= minimumGapDays) return <Banner message={message} />;
+  return (
+    <Banner
+      tone="warning"
+      title={scheduleText.minimumGap(name, minimumGapDays)}
+      message={message}
+    />
+  );
+}
+
+export function SchedulePatternScreen() {
+  const context = useAppContext();
+  const { scheduleMode, intervalDays, scheduleWeekdays } = useProfile();
+  const form = useForm<SchedulePattern>({
+    initialValues: { scheduleMode, intervalDays, scheduleWeekdays },
+    validate: getPatternErrors,
+    async save(pattern) {
+      await saveSchedulePattern(context, pattern);
+      context.showToast({ message: text.saved });
+      return true;
+    },
+  });
+  return (
+    <FormScreen title={text.title} form={form}>
+      <ModeField form={form} />
+      {form.values.scheduleMode === 'weekdays' ? (
+        <WeekdaysField form={form} />
+      ) : (
+        <IntervalField form={form} />
+      )}
+      <LabelNotice pattern={form.values} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mode: { paddingVertical: spacing.gap },
+  weekday: { minWidth: '22%', paddingHorizontal: spacing.sm },
+});

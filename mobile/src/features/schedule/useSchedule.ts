@@ -1,0 +1,10 @@
+import { useRecordQuery } from '../runtime/useRecordQuery';
+import { loadSchedule } from './loadSchedule';
+
+export function useSchedule() {
+  return useRecordQuery({
+    key: ['schedule'],
+    recordKinds: ['profile', 'shots', 'skippedDoses'],
+    load: loadSchedule,
+  });
+}
