@@ -9,7 +9,7 @@ export const journeyCardText = {
   now: (dose: string) => `now ${dose}`,
   notStarted: 'Medication not started yet',
   weekNumber: (weekNumber: number) => `Week ${weekNumber}`,
-  firstDay: 'Ready to begin',
+  firstDay: 'Getting started',
   startWeight: 'Start',
   currentWeight: 'Now',
   targetWeight: 'Goal',
@@ -20,7 +20,7 @@ export const journeyCardText = {
     `${pluralize(entryCount, 'time')} · avg ${average} of 5`,
   photo: {
     add: 'Add a photo',
-    change: 'Change photo',
+    addNew: 'New photo',
     choose: 'Photo on your card',
     remove: 'Remove photo',
   },

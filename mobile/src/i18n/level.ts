@@ -5,6 +5,7 @@ export const levelText = {
   screenTitle: 'Medication level',
   estimateBadge: 'Estimate',
   current: (ingredient: string) => `${ingredient} in your body now`,
+  unit: 'mg',
   range: 'Range',
   ranges: {
     week: { label: '1W', accessibilityLabel: 'Last week' },
@@ -39,8 +40,9 @@ export const levelText = {
   },
   sources: {
     title: 'Sources',
-    label: (name: string) => `${name} prescribing information`,
+    label: (name: string) => `${name} label`,
     section: 'Section 12.3, on DailyMed',
+    openFailed: 'Couldn’t open the label in your browser.',
   },
   unavailable: {
     oral: {
@@ -56,7 +58,7 @@ export const levelText = {
   },
   empty: {
     title: 'Your curve starts with a shot',
-    message: 'There is no shot in this range. Log one to see your level rise and fall.',
+    message: 'Log a shot to see your estimated level rise and fall.',
     action: 'Log shot',
   },
 };

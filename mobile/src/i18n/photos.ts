@@ -22,7 +22,9 @@ export const photosText = {
     placeholderHint: 'The same spot, light and pose make changes easy to see.',
     pictureRequired: 'Take or choose a photo first.',
     pickFailed: 'Couldn’t add that picture. Check your phone’s free space, or try another one.',
+    settingsFailed: 'Couldn’t open settings. Open them from your home screen.',
     weight: 'Weight (optional)',
+    weightLoadFailed: 'Couldn’t look up your weight for that date. You can type it in.',
     privacyNote: 'Pennant keeps its own copy on this phone, without the location.',
     save: 'Save photo',
     denied: {
@@ -32,6 +34,7 @@ export const photosText = {
     },
   },
   viewer: {
+    title: 'Photo',
     position: (position: number, count: number) => `${position} of ${count}`,
     older: 'Older photo',
     newer: 'Newer photo',
@@ -39,10 +42,10 @@ export const photosText = {
   compare: {
     action: 'Compare',
     title: 'Before and after',
+    side: 'Photo to change',
     before: 'Before',
     after: 'After',
     choose: (side: string) => `Choose the “${side.toLowerCase()}” photo`,
-    hint: 'Tap a photo to choose another.',
     noWeight: 'No weight',
     sameDay: 'Same day',
     daysApart: (dayCount: number) => `${pluralize(dayCount, 'day')} apart`,

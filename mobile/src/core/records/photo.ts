@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import type { IsoDate } from '../dates';
+import { reportAs } from '../validation';
 import { epochMsSchema, idSchema, isoDateSchema, weightKgSchema } from './fields';
 
 /** Stores a file name, not a URI, because the iOS container path changes on each update. */
@@ -12,3 +14,10 @@ export const photoSchema = z.object({
 });
 
 export type Photo = z.infer<typeof photoSchema>;
+
+/** Adds the rule that applies at entry: the date is not after `today`. */
+export function createPhotoEntrySchema(today: IsoDate) {
+  return photoSchema.check(
+    z.refine((photo) => photo.takenOn <= today, reportAs('date_in_future', 'takenOn')),
+  );
+}

@@ -1,0 +1,1 @@
+export { JourneyCardScreen as default } from '@/features/journeyCard/JourneyCardScreen';

@@ -1,0 +1,1 @@
+export { PhotoFormScreen as default } from '@/features/photos/PhotoFormScreen';

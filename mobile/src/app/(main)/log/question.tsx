@@ -1,0 +1,1 @@
+export { QuestionFormScreen as default } from '@/features/report/QuestionFormScreen';
