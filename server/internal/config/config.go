@@ -35,7 +35,7 @@ type Config struct {
 // Database holds the PostgreSQL settings.
 type Database struct {
 	URL      string `env:"DATABASE_URL,notEmpty"`
-	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"10"`
+	PoolSize int32  `env:"DATABASE_POOL_SIZE" envDefault:"10"`
 }
 
 // Model holds the settings of the OpenAI-compatible endpoint.

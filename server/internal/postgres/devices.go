@@ -29,7 +29,7 @@ func (db *DB) CreateDevice(ctx context.Context, id string, expiresAt time.Time) 
 func (db *DB) HasDevice(ctx context.Context, id string) (bool, error) {
 	var exists bool
 	err := runOperation(ctx, func(ctx context.Context) error {
-		return db.pool.QueryRowContext(ctx, HasDeviceSQL, id).Scan(&exists)
+		return db.pool.QueryRow(ctx, HasDeviceSQL, id).Scan(&exists)
 	})
 	return exists, err
 }

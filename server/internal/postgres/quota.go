@@ -2,10 +2,10 @@ package postgres
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"pennant/server/internal/insight"
@@ -41,10 +41,10 @@ func (db *DB) ReserveQuota(ctx context.Context, deviceID string, now time.Time) 
 	reservation := insight.Reservation{DeviceID: deviceID, UsageDate: now.UTC().Truncate(24 * time.Hour)}
 	err := runOperation(ctx, func(ctx context.Context) error {
 		return db.pool.
-			QueryRowContext(ctx, ReserveQuotaSQL, deviceID, now, reservation.UsageDate, insight.DeviceDailyLimit, insight.PurchaseDailyLimit).
+			QueryRow(ctx, ReserveQuotaSQL, deviceID, now, reservation.UsageDate, insight.DeviceDailyLimit, insight.PurchaseDailyLimit).
 			Scan(&reservation.PurchaseIDHash, &reservation.AvailableCount)
 	})
-	if errors.Is(err, sql.ErrNoRows) {
+	if errors.Is(err, pgx.ErrNoRows) {
 		return insight.Reservation{}, insight.ErrSubscriptionRequired
 	}
 	return reservation, err
