@@ -1,0 +1,77 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+
+import { toLocalDate, toLocalTime } from '@/core/dates';
+import type { Manifest } from '@/core/backup/manifest';
+import { countRecords } from '@/db/tableRepository';
+import { AppText, Caption } from '@/design/AppText';
+import { Banner } from '@/design/Banner';
+import { Card } from '@/design/Card';
+import { IconBadge } from '@/design/IconBadge';
+import { Column, Divider, Row } from '@/design/layout';
+import { DividedList, ListRow } from '@/design/List';
+import { doseStyles, metricStyles, photoStyle, sideEffectStyle } from '@/design/recordStyles';
+import { useFormatter } from '@/features/runtime/useAppContext';
+import { useHasProfile } from '@/features/runtime/useProfile';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { restoreText as text } from '@/i18n/backup';
+
+const COUNTED_TABLES = [
+  { name: 'shots', style: doseStyles.injection },
+  { name: 'metrics', style: metricStyles.weight },
+  { name: 'sideEffects', style: sideEffectStyle },
+  { name: 'photos', style: photoStyle },
+] as const;
+
+/** What the backup holds, beside what it would replace. */
+export function BackupPreview({ manifest, fileName }: { manifest: Manifest; fileName: string }) {
+  const { formatClockTime, formatDate, formatNumber } = useFormatter();
+  const hasProfile = useHasProfile();
+  const { data: currentCounts } = useRecordQuery({
+    key: ['recordCounts'],
+    recordKinds: [],
+    load: countRecords,
+  });
+  const createdAt = new Date(manifest.createdAt);
+  const missingPhotoCount = manifest.missingPhotoFileNames.length;
+
+  return (
+    <>
+      <Card>
+        <Row gap="gap">
+          <IconBadge icon={FileArchive} size={48} />
+          <Column fill>
+            <AppText variant="heading" role="heading">
+              {text.backupDate(
+                formatDate(toLocalDate(createdAt), 'monthDayYear'),
+                formatClockTime(toLocalTime(createdAt)),
+              )}
+            </AppText>
+            <Caption numberOfLines={2}>{fileName}</Caption>
+          </Column>
+        </Row>
+        <Column>
+          <Divider />
+          <DividedList>
+            {COUNTED_TABLES.map(({ name, style }) => (
+              <ListRow
+                key={name}
+                {...style}
+                title={text.tableNames[name]}
+                subtitle={
+                  hasProfile && currentCounts
+                    ? text.currentCount(formatNumber(currentCounts[name]))
+                    : undefined
+                }
+                value={formatNumber(manifest.rowCounts[name] ?? 0)}
+              />
+            ))}
+          </DividedList>
+          <Divider />
+        </Column>
+        <Caption>{text.alsoIncluded}</Caption>
+      </Card>
+      {missingPhotoCount > 0 && <Banner message={text.missingPhotos(missingPhotoCount)} />}
+      {hasProfile && <Banner tone="warning" message={text.replaceWarning} />}
+    </>
+  );
+}

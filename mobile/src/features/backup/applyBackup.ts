@@ -1,0 +1,91 @@
+import type { Database, Db } from '@/db/database';
+import { insertRows } from '@/db/insertRows';
+import { RECORD_TABLE_NAMES, RECORD_TABLES } from '@/db/tableList';
+import { deleteRecordRows } from '@/db/tableRepository';
+import { removeUnreferencedPhotos } from '@/features/photos/removeUnreferencedPhotos';
+import type { IdGenerator } from '@/services/idGenerator';
+import type { PhotoStore } from '@/services/photoStore';
+
+import type { BackupReader } from './backupReader';
+import type { ValidatedBackup } from './inspectBackup';
+import {
+  estimateWork,
+  trackProgress,
+  WORK_PER_PHOTO,
+  type AdvanceProgress,
+  type ProgressListener,
+} from './progress';
+
+interface RestoreTarget {
+  database: Database;
+  idGenerator: IdGenerator;
+  photoStore: PhotoStore;
+}
+
+/** Maps a photo's file name in the backup to its file name on the phone. */
+type StagedFileNames = Map<string, string>;
+
+function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index += 1) {
+    if (first[index] !== second[index]) return false;
+  }
+  return true;
+}
+
+/** Never overwrites a file: an identical one is reused, and a different one forces a new name. */
+async function stagePhoto(
+  { idGenerator, photoStore }: RestoreTarget,
+  photo: { fileName: string; bytes: Uint8Array },
+  stagedFileNames: StagedFileNames,
+): Promise<void> {
+  const storedBytes = await photoStore.readBytes(photo.fileName);
+  const hasConflict = storedBytes !== null && !areBytesEqual(storedBytes, photo.bytes);
+  const fileName = hasConflict ? `${idGenerator.createId()}.jpg` : photo.fileName;
+  stagedFileNames.set(photo.fileName, fileName);
+  photoStore.reservedFileNames.add(fileName);
+  if (storedBytes === null || hasConflict) await photoStore.writeBytes(fileName, photo.bytes);
+}
+
+async function replaceRows(
+  db: Db,
+  reader: BackupReader,
+  stagedFileNames: StagedFileNames,
+  advance: AdvanceProgress,
+): Promise<void> {
+  await deleteRecordRows(db);
+  for (const name of RECORD_TABLE_NAMES) {
+    await reader.forEachPage(name, async (rows) => {
+      for (const row of rows) {
+        if ('takenOn' in row) row.fileName = stagedFileNames.get(row.fileName) ?? row.fileName;
+      }
+      await insertRows(db, RECORD_TABLES[name].table, rows);
+      await advance(rows.length);
+    });
+  }
+}
+
+/**
+ * Writes the photos beside the current ones, then replaces every row in one transaction. Whether
+ * that commits or not, the files that the resulting rows do not reference are removed.
+ */
+export async function applyBackup(
+  target: RestoreTarget,
+  { reader, photoFileNames }: ValidatedBackup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const advance = trackProgress(estimateWork(reader.manifest.rowCounts), onProgress);
+  const stagedFileNames: StagedFileNames = new Map();
+  try {
+    for (const fileName of photoFileNames) {
+      const bytes = await reader.readPhoto(fileName);
+      if (bytes) await stagePhoto(target, { fileName, bytes }, stagedFileNames);
+      await advance(WORK_PER_PHOTO);
+    }
+    await target.database.write((db) => replaceRows(db, reader, stagedFileNames, advance));
+  } finally {
+    for (const name of stagedFileNames.values()) target.photoStore.reservedFileNames.delete(name);
+    // A failed cleanup must not change the reported outcome; the next cleanup removes the files.
+    await removeUnreferencedPhotos(target).catch(() => undefined);
+  }
+}

@@ -1,0 +1,15 @@
+export const appLockText = {
+  title: 'App lock',
+  subtitle: 'Face, fingerprint or passcode',
+  enablePrompt: 'Turn on App lock',
+  enabled: 'App lock is on',
+  enableFailed: 'Your phone couldn’t confirm it’s you, so App lock stays off.',
+  noPasscode: 'App lock uses your phone’s passcode. Set one in your phone’s settings first.',
+  lockedTitle: 'Pennant is locked',
+  lockedMessage: 'Unlock with your face, fingerprint or phone passcode.',
+  unlock: 'Unlock',
+  unlockPrompt: 'Unlock Pennant',
+  unlockFailed: 'That didn’t work. Try again, or use your phone’s passcode.',
+  turnedOff: 'App lock is off because this phone no longer has a passcode.',
+  previewVisible: 'Couldn’t hide Pennant in the app switcher. App lock still works.',
+};
