@@ -18,8 +18,6 @@ export const resultsText = {
     change: 'Change',
     percent: 'Percent',
     perWeek: 'Per week',
-    noValue: '–',
-    noValueSpoken: 'not enough weights yet',
     rangeLabel: 'Time range',
     ranges: {
       month: { label: '1M', accessibilityLabel: '1 month' },
@@ -27,17 +25,15 @@ export const resultsText = {
       year: { label: '1Y', accessibilityLabel: '1 year' },
       all: { label: 'All', accessibilityLabel: 'All time' },
     },
-    emptyTitle: 'Your trend starts with a weight',
-    emptyMessage: 'Log your weight now and then to see it change, colored by dose.',
+    empty: {
+      title: 'Your trend starts with a weight',
+      message: 'Log your weight now and then to see it change, colored by dose.',
+    },
     emptyRange: 'No weights in this range',
-    singleSummary: (weight: string) => `Weight chart with one weight: ${weight}.`,
-    summary: (first: string, last: string) => `Weight chart, from ${first} to ${last}.`,
-    weightOnDate: (weight: string, date: string) => `${weight} on ${date}`,
   },
   doses: {
     title: 'Results by dose',
     none: 'Log a shot or pill to see what happened at each dose.',
-    since: (date: string) => `Since ${date}`,
     perWeek: (change: string) => `${change} a week`,
     noResult: 'Needs 2 weights',
     showEarlier: 'Show earlier doses',
@@ -57,8 +53,8 @@ export const resultsText = {
     title: 'Daily averages',
     period: (dayCount: number) => `Last ${dayCount} days`,
     none: 'Log water, protein or another daily metric to see its average.',
-    loggedDays: (count: number) => `${pluralize(count, 'day')} logged`,
-    target: (amount: string) => `Target ${amount}`,
+    describeBasis: (dayCount: number, target: string | null) =>
+      `${pluralize(dayCount, 'day')}${target === null ? ' logged' : ` · target ${target}`}`,
   },
   patterns: {
     title: 'Side effects by day after shot',

@@ -87,3 +87,11 @@ export function positionLabels<Label extends { x: number; width: number; height:
   }
   return positionedLabels;
 }
+
+/** Returns the last of `segments` that starts at or before `x`. */
+export function findSegmentAt<Segment extends { points: readonly ChartPoint[] }>(
+  segments: readonly Segment[],
+  x: number,
+): Segment | undefined {
+  return segments.filter(({ points: [start] }) => start !== undefined && start.x <= x).pop();
+}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { findNearestPoint, type ChartPoint, type Domain } from '@/core/chart/scale';
-import { computeTimeSeriesLayout } from '@/core/chart/timeSeriesLayout';
+import { computeTimeSeriesLayout, findSegmentAt } from '@/core/chart/timeSeriesLayout';
 import { computeTimeTicks, type TimeTick } from '@/core/chart/timeTicks';
 
 import { useTheme } from '../useTheme';
@@ -79,9 +79,7 @@ function Plot(props: PlotProps) {
   const marker = touchedPoint ?? props.marker ?? lastPoint;
   const markerX = scaleX(marker.x);
   const markerY = scaleY(marker.y);
-  const markerSegment = props.segments
-    .filter(({ points: [start] }) => start && start.x <= marker.x)
-    .pop();
+  const markerSegment = findSegmentAt(props.segments, marker.x);
   const ticks =
     props.ticks ??
     computeTimeTicks(xDomain, Math.max(3, Math.floor(plotWidth / MIN_TIME_TICK_SPACING))).map(

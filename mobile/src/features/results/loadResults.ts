@@ -6,7 +6,6 @@ import {
   type IsoDate,
 } from '@/core/dates';
 import type { DosePeriod } from '@/core/dosePeriods';
-import type { GoalProgress } from '@/core/goalProgress';
 import { summarizeMetrics, type MetricSummary } from '@/core/metricSummary';
 import {
   findPainBySite,
@@ -19,11 +18,11 @@ import type { WeightPoint } from '@/core/records/metric';
 import { summarizeWeeklySeverity, type WeekSeverity } from '@/core/weeklySeverity';
 import type { Db } from '@/db/database';
 import { listDosePeriods } from '@/db/dosePeriodRepository';
+import { findGoal } from '@/db/goalRepository';
 import { listDailyTotals } from '@/db/metricRepository';
 import { listNewestShots } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
 import { findStartWeightKg, listWeights } from '@/db/weightRepository';
-import { loadGoals } from '@/features/goals/loadGoals';
 
 export const SEVERITY_WEEK_COUNT = 12;
 export const AVERAGE_DAY_COUNT = 30;
@@ -40,7 +39,6 @@ export interface Results {
   weights: WeightPoint[];
   startWeightKg: number | null;
   dosePeriods: DosePeriod[];
-  goalProgress: GoalProgress | null;
   weeklySeverity: WeekSeverity[];
   metricAverages: MetricSummary[];
   patterns: Patterns;
@@ -58,18 +56,16 @@ async function loadPatterns(db: Db, today: IsoDate): Promise<Patterns> {
 }
 
 export async function loadResults(db: Db, today: IsoDate, firstWeekday: number): Promise<Results> {
-  const { goal, progress } = await loadGoals(db, today);
   const currentWeek = getWeekRange(today, firstWeekday);
   const severityRange = getTrailingRange(currentWeek.to, SEVERITY_WEEK_COUNT * DAYS_PER_WEEK);
   const sideEffects = await listSideEffects(db, severityRange);
   const range = getTrailingRange(today, AVERAGE_DAY_COUNT);
   const dailyTotals = await listDailyTotals(db, range);
-  const dailyTargets = goal?.dailyTargets ?? {};
+  const dailyTargets = (await findGoal(db))?.dailyTargets ?? {};
   return {
     weights: await listWeights(db, ALL_DATES),
     startWeightKg: await findStartWeightKg(db),
     dosePeriods: await listDosePeriods(db),
-    goalProgress: progress,
     weeklySeverity: summarizeWeeklySeverity(sideEffects, currentWeek, SEVERITY_WEEK_COUNT),
     metricAverages: summarizeMetrics({ dailyTotals, dailyTargets, range, today }).filter(
       ({ loggedDayCount }) => loggedDayCount > 0,

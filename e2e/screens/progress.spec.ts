@@ -1,0 +1,67 @@
+import { test, type Page } from '@playwright/test';
+
+import { buildMedication, buildMetric, buildProfile, buildShot } from '@dev/testing/records';
+
+import { clickButton, FIXED_NOW, openApp } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+async function selectOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+test('Progress with six months of history', async ({ page }) => {
+  await openApp(page, '/progress', { history: 'sixMonths', now: FIXED_NOW, plan: 'yearly' });
+  await captureScreen(page, 'week-current');
+  await clickButton(page, 'Previous week');
+  await captureScreen(page, 'week-previous');
+  await selectOption(page, 'Results');
+  await captureScreen(page, 'results-full');
+  await selectOption(page, 'Journey');
+  await captureScreen(page, 'journey-full');
+  await clickButton(page, 'Goals');
+  await captureScreen(page, 'goals-projected');
+});
+
+test('Results with five years of history', async ({ page }) => {
+  const options = { history: 'fiveYears', now: FIXED_NOW, plan: 'yearly' } as const;
+  await openApp(page, '/progress?section=results', options);
+  await captureScreen(page, 'results-five-years');
+});
+
+test('Progress without entries', async ({ page }) => {
+  await openApp(page, '/progress', { history: 'newUser', now: FIXED_NOW, plan: 'yearly' });
+  await captureScreen(page, 'week-empty');
+  await selectOption(page, 'Results');
+  await captureScreen(page, 'results-empty');
+  await selectOption(page, 'Journey');
+  await captureScreen(page, 'journey-empty');
+  await clickButton(page, 'Goals');
+  await page.getByLabel('Target weight', { exact: true }).fill('5');
+  await page.getByLabel('Steps, steps a day').fill('200000');
+  await clickButton(page, 'Save goals');
+  await captureScreen(page, 'goals-invalid');
+});
+
+test('Progress in the first days of a daily pill, in stone', async ({ page }) => {
+  const history = {
+    profile: buildProfile({ medication: buildMedication('rybelsus'), doseMg: 3, weightUnit: 'st' }),
+    shots: ['2027-01-10', '2027-01-11'].map((date) =>
+      buildShot(date, { medicationId: 'rybelsus', doseMg: 3 }),
+    ),
+    metrics: [buildMetric('weight', 96, '2026-11-20'), buildMetric('weight', 95, '2027-01-10')],
+    goal: { targetWeightKg: 80, dailyTargets: {}, createdAt: 0 },
+  };
+  await openApp(page, '/progress', { history, now: FIXED_NOW, plan: 'yearly' });
+  await captureScreen(page, 'week-pill');
+  await selectOption(page, 'Results');
+  await captureScreen(page, 'results-two-weights');
+  await selectOption(page, '1 month');
+  await captureScreen(page, 'results-one-weight');
+});
+
+test('Progress without Plus', async ({ page }) => {
+  await openApp(page, '/progress?section=results', { history: 'newUser', now: FIXED_NOW });
+  await captureScreen(page, 'results-locked');
+  await selectOption(page, 'Journey');
+  await captureScreen(page, 'journey-locked');
+});

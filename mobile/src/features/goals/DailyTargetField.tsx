@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { DailyMetricType } from '@/core/records/metric';
+import { getDisplayUnit, toStoredValue } from '@/core/units';
+import { AppText, Caption } from '@/design/AppText';
+import { IconBadge } from '@/design/IconBadge';
+import { Column, Row } from '@/design/layout';
+import { metricStyles } from '@/design/recordStyles';
+import { NumberField } from '@/design/TextField';
+import { useFormatter } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
+import { goalsText } from '@/i18n/goals';
+import { metricNames } from '@/i18n/names';
+
+import type { GoalFormValues } from './goalFormValues';
+
+interface DailyTargetFieldProps {
+  type: DailyMetricType;
+  text: string;
+  error: string | undefined;
+  onChange: (changes: Partial<GoalFormValues>) => void;
+}
+
+/** Memoized, so that typing in one field re-renders no other. */
+export const DailyTargetField = memo(function DailyTargetField({
+  type,
+  text,
+  error,
+  onChange,
+}: DailyTargetFieldProps) {
+  const { parseInput } = useFormatter();
+  const unit = getDisplayUnit(type, useProfile());
+
+  function changeText(newText: string): void {
+    const storedValue = toStoredValue(parseInput(newText), unit);
+    onChange({ [type]: newText.trim() === '' ? undefined : { text: newText, storedValue } });
+  }
+
+  return (
+    <Row wrap align="flex-start" justify="space-between">
+      <Row aria-hidden gap="gap" style={styles.label}>
+        <IconBadge {...metricStyles[type]} />
+        <Column>
+          <AppText variant="bodyStrong">{metricNames[type]}</AppText>
+          <Caption>{goalsText.unitPerDay(unit)}</Caption>
+        </Column>
+      </Row>
+      <Column style={styles.field}>
+        <NumberField
+          label={`${metricNames[type]}, ${goalsText.unitPerDay(unit)}`}
+          isLabelHidden
+          placeholder={goalsText.noTarget}
+          value={text}
+          error={error}
+          onChangeText={changeText}
+        />
+      </Column>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { minHeight: 51 },
+  field: { width: '46%' },
+});

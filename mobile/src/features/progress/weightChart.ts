@@ -1,0 +1,40 @@
+import type { ChartPoint } from '@/core/chart/scale';
+import { fromEpochDay, toEpochDay } from '@/core/dates';
+import type { WeightPoint } from '@/core/records/metric';
+import { fromStoredValue, getScalarWeightUnit, toStoredValue, type WeightUnit } from '@/core/units';
+import type { TimeSeriesChartProps } from '@/design/charts/TimeSeriesChart';
+import type { Formatter } from '@/i18n/formatter';
+import { progressText } from '@/i18n/progress';
+
+/** Keeps an ordinary daily fluctuation from filling the chart. */
+const MIN_SPAN_KG = 2;
+
+export function toChartPoints(weights: readonly WeightPoint[], unit: WeightUnit): ChartPoint[] {
+  return weights.map(({ date, weightKg }) => ({
+    x: toEpochDay(date),
+    y: fromStoredValue(weightKg, getScalarWeightUnit(unit)),
+  }));
+}
+
+/** Returns the props that every chart of `weights` shares. */
+export function createWeightChartProps(
+  { formatDate, formatNumber, formatWeight }: Formatter,
+  weights: readonly WeightPoint[],
+  unit: WeightUnit,
+) {
+  const axisUnit = getScalarWeightUnit(unit);
+  const endWeights = weights.length > 2 ? [...weights.slice(0, 1), ...weights.slice(-1)] : weights;
+  const descriptions = endWeights.map(({ date, weightKg }) =>
+    progressText.weightOnDate(formatWeight(weightKg, unit), formatDate(date, 'monthDayYear')),
+  );
+  return {
+    summary: progressText.weightChartSummary(descriptions),
+    minValueSpan: fromStoredValue(MIN_SPAN_KG, axisUnit),
+    formatValue: (y: number) => formatNumber(y),
+    formatTick: ({ date, style }) => formatDate(date, style),
+    describePoint: ({ x, y }: ChartPoint) => ({
+      title: formatWeight(toStoredValue(y, axisUnit), unit),
+      detail: formatDate(fromEpochDay(x), 'monthDayYear'),
+    }),
+  } satisfies Partial<TimeSeriesChartProps>;
+}
