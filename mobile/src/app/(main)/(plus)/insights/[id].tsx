@@ -1,0 +1,1 @@
+export { PastInsightScreen as default } from '@/features/insights/PastInsightScreen';

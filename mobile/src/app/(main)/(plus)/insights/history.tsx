@@ -1,0 +1,1 @@
+export { InsightHistoryScreen as default } from '@/features/insights/InsightHistoryScreen';

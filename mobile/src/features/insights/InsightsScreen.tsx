@@ -1,0 +1,132 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+
+import { INSIGHT_TOPICS, type InsightSummary, type InsightTopic } from '@/core/records/insight';
+import { Button, TextButton } from '@/design/Button';
+import { ChipGroup } from '@/design/Chip';
+import { IconButton } from '@/design/IconButton';
+import { QueryView } from '@/design/QueryView';
+import { Screen } from '@/design/Screen';
+import { spacing } from '@/design/tokens';
+import { Footnote } from '@/features/library/Footnote';
+import { runAction } from '@/features/runtime/actions';
+import { useAppContext, useSetting, useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { UrgentBanner } from '@/features/sideEffects/UrgentBanner';
+import { commonText } from '@/i18n/common';
+import { insightsText } from '@/i18n/insights';
+
+import { requestInsight, type InsightOutcome } from './insightOperations';
+import { loadInsights } from './loadInsights';
+import { SummaryCard } from './SummaryCard';
+import { SummarySheet } from './SummarySheet';
+import { TopicPanel } from './TopicPanel';
+
+const TOPIC_OPTIONS = INSIGHT_TOPICS.map((value) => ({
+  value,
+  label: insightsText.topicNames[value],
+}));
+
+function getButtonLabel(outcome: InsightOutcome | undefined, hasSavedLog: boolean): string {
+  if (outcome && outcome.status !== 'answered') return commonText.retry;
+  return hasSavedLog ? insightsText.askAgain : insightsText.ask;
+}
+
+export function InsightsScreen() {
+  const context = useAppContext();
+  const today = useToday();
+  const hasConsent = useSetting('hasInsightConsent');
+  const [topic, setTopic] = useState<InsightTopic>('after_dose');
+  const [isConsentOpen, setConsentOpen] = useState(false);
+  const query = useRecordQuery({
+    key: ['insights', today],
+    recordKinds: ['profile', 'shots', 'sideEffects', 'insights'],
+    load: (db) => loadInsights(db, today),
+  });
+  const request = useMutation({
+    mutationFn: (variables: { topic: InsightTopic; summary: InsightSummary }) =>
+      requestInsight(context, variables.topic, variables.summary),
+  });
+
+  const insights = query.data;
+  const isRequestedTopic = request.variables?.topic === topic;
+  const outcome = isRequestedTopic ? request.data : undefined;
+  const savedLog = insights?.currentLogs.find((log) => log.topic === topic);
+
+  function askForInsight(summary: InsightSummary): void {
+    if (hasConsent) request.mutate({ topic, summary });
+    else setConsentOpen(true);
+  }
+
+  async function grantConsent(summary: InsightSummary): Promise<void> {
+    setConsentOpen(false);
+    await context.settingsStore.getState().updateSettings({ hasInsightConsent: true });
+    request.mutate({ topic, summary });
+  }
+
+  return (
+    <Screen
+      title={insightsText.title}
+      actions={
+        <IconButton
+          icon={History}
+          label={insightsText.history.title}
+          onPress={() => router.navigate('/insights/history')}
+        />
+      }
+      footer={
+        insights && (
+          <Button
+            label={getButtonLabel(outcome, savedLog !== undefined)}
+            variant={savedLog ? 'secondary' : 'primary'}
+            isBusy={request.isPending}
+            onPress={() => askForInsight(insights.summary)}
+          />
+        )
+      }
+    >
+      <ChipGroup
+        label={insightsText.topic}
+        options={TOPIC_OPTIONS}
+        value={topic}
+        onChange={setTopic}
+        chipStyle={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
+      />
+      <UrgentBanner />
+      <QueryView query={query} loadingHeight={320}>
+        {({ summary }) => (
+          <>
+            <SummaryCard topic={topic} summary={summary} />
+            <TopicPanel
+              topic={topic}
+              summary={summary}
+              savedLog={savedLog}
+              outcome={outcome}
+              isWriting={isRequestedTopic && request.isPending}
+            />
+            {isConsentOpen && (
+              <SummarySheet
+                title={insightsText.consent.title}
+                topic={topic}
+                summary={summary}
+                onClose={() => setConsentOpen(false)}
+              >
+                <Button
+                  label={insightsText.consent.agree}
+                  onPress={() => runAction(context, () => grantConsent(summary))}
+                />
+                <TextButton
+                  label={insightsText.consent.decline}
+                  onPress={() => setConsentOpen(false)}
+                />
+              </SummarySheet>
+            )}
+          </>
+        )}
+      </QueryView>
+      <Footnote text={insightsText.standingNote} />
+    </Screen>
+  );
+}

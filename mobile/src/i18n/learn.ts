@@ -1,0 +1,14 @@
+export const learnText = {
+  title: 'Learn',
+  insights: { title: 'Insights', message: 'Plain answers for where you are in your treatment.' },
+  library: { title: 'Research library', message: 'Seven medications in plain words' },
+  quiz: {
+    title: 'Match quiz',
+    message: 'Eight questions, about two minutes',
+    savedResult: 'See your last result',
+  },
+  explore: 'Explore medications',
+  safetySection: 'Safety, always free',
+  safety: { title: 'Your medication’s warnings', message: 'From the label, and ready offline' },
+  redFlags: { title: 'When to get help', message: 'Symptoms that shouldn’t wait' },
+};
