@@ -6,6 +6,7 @@ import {
   toLocalDate,
   type IsoDate,
 } from './dates';
+import { sumEntryValues } from './metricSummary';
 import { METRIC_TYPES, type MetricEntry, type MetricType } from './records/metric';
 import type { Shot } from './records/shot';
 import type { SideEffect } from './records/sideEffect';
@@ -70,8 +71,7 @@ function groupMetricEntries(metricEntries: readonly MetricEntry[]): MetricGroup[
     const entries = metricEntries.filter((entry) => entry.type === type);
     const [firstEntry, ...laterEntries] = entries;
     if (!firstEntry) return [];
-    const total = entries.reduce((sum, entry) => sum + entry.value, 0);
-    return [{ type, total, entries: [firstEntry, ...laterEntries] }];
+    return [{ type, total: sumEntryValues(entries), entries: [firstEntry, ...laterEntries] }];
   });
 }
 

@@ -27,12 +27,18 @@ export async function findMetricEntryById(db: Db, id: string): Promise<MetricEnt
 export function listMetricEntries(
   db: Db,
   date: IsoDate,
-  type?: MetricType,
+  { type, excludedId }: { type?: MetricType; excludedId?: string } = {},
 ): Promise<MetricEntry[]> {
   return db
     .select()
     .from(metricTable)
-    .where(and(eq(metricTable.date, date), type && eq(metricTable.type, type)))
+    .where(
+      and(
+        eq(metricTable.date, date),
+        type && eq(metricTable.type, type),
+        excludedId ? ne(metricTable.id, excludedId) : undefined,
+      ),
+    )
     .orderBy(asc(metricTable.createdAt));
 }
 

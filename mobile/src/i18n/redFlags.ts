@@ -5,7 +5,7 @@ export const redFlagText = {
   intro: 'These symptoms need medical attention, however you would rate them.',
   emergency: {
     title: 'Call emergency services',
-    symptoms: [
+    points: [
       'Swelling of your face, lips, tongue or throat',
       'Trouble breathing or swallowing',
       'A severe rash',
@@ -15,11 +15,11 @@ export const redFlagText = {
   },
   stopAndCall: {
     title: 'Stop your medication and call your provider now',
-    symptoms: ['Severe pain in your abdomen, with or without vomiting. It may reach your back.'],
+    points: ['Severe pain in your abdomen, with or without vomiting. It may reach your back.'],
   },
   overdose: {
     title: 'If you took too much',
-    symptoms: [
+    points: [
       `Call your provider or go to an emergency room at once. In the US, you can call Poison Help at ${POISON_HELP_NUMBER}.`,
     ],
     call: 'Call Poison Help (US)',
@@ -28,7 +28,7 @@ export const redFlagText = {
   },
   callPromptly: {
     title: 'Call your provider promptly',
-    symptoms: [
+    points: [
       'Pain in your upper abdomen, fever, yellow skin or eyes, or pale stool',
       'Nausea, vomiting or diarrhea that doesn’t go away',
       'No fluids kept down for 12 hours, very little urine, or lightheadedness',

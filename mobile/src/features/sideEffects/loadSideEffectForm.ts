@@ -3,15 +3,14 @@ import type { Db } from '@/db/database';
 import { findSideEffectById, listSideEffectKinds } from '@/db/sideEffectRepository';
 
 export interface SideEffectFormData {
-  /** Null for a new entry, and when `id` matches no row. */
-  sideEffect: SideEffect | null;
+  editedSideEffect: SideEffect | null;
   customKinds: string[];
 }
 
-export async function loadSideEffectForm(db: Db, id?: string): Promise<SideEffectFormData> {
+/** Returns null when `id` is given and matches no row. */
+export async function loadSideEffectForm(db: Db, id?: string): Promise<SideEffectFormData | null> {
+  const editedSideEffect = id ? await findSideEffectById(db, id) : null;
+  if (id && !editedSideEffect) return null;
   const kinds = await listSideEffectKinds(db);
-  return {
-    sideEffect: id === undefined ? null : await findSideEffectById(db, id),
-    customKinds: kinds.filter((kind) => !isStandardKind(kind)),
-  };
+  return { editedSideEffect, customKinds: kinds.filter((kind) => !isStandardKind(kind)) };
 }

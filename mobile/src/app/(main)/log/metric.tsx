@@ -1,0 +1,1 @@
+export { MetricFormScreen as default } from '@/features/metrics/MetricFormScreen';

@@ -1,0 +1,1 @@
+export { SideEffectFormScreen as default } from '@/features/sideEffects/SideEffectFormScreen';

@@ -1,0 +1,1 @@
+export { RedFlagsScreen as default } from '@/features/sideEffects/RedFlagsScreen';

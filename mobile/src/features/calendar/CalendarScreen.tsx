@@ -1,0 +1,71 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+
+import { addMonths, getMonthRange, type IsoDate } from '@/core/dates';
+import { ErrorState } from '@/design/EmptyState';
+import { IconButton } from '@/design/IconButton';
+import { Screen } from '@/design/Screen';
+import { useFormatter, useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { calendarText } from '@/i18n/calendar';
+
+import { DaySection } from './DaySection';
+import { loadCalendarMonth } from './loadCalendarMonth';
+import { MonthCard } from './MonthCard';
+
+export function CalendarScreen() {
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  // While null, the selection follows today across midnight.
+  const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
+  const selectedDate = pickedDate ?? today;
+  const month = getMonthRange(selectedDate);
+  const monthStart = month.from;
+  const currentMonthStart = getMonthRange(today).from;
+  const query = useRecordQuery({
+    key: ['calendarMonth', monthStart, today],
+    recordKinds: ['profile', 'shots', 'skippedDoses', 'weights', 'metrics', 'sideEffects'],
+    load: (db) => loadCalendarMonth(db, monthStart, today),
+  });
+  const markersByDate = query.data ?? {};
+
+  function pageMonth(monthCount: number): void {
+    const nextMonthStart = addMonths(monthStart, monthCount);
+    setPickedDate(nextMonthStart === currentMonthStart ? null : nextMonthStart);
+  }
+
+  const pagingButtons = (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        label={calendarText.previousMonth}
+        onPress={() => pageMonth(-1)}
+      />
+      <IconButton icon={ChevronRight} label={calendarText.nextMonth} onPress={() => pageMonth(1)} />
+    </>
+  );
+
+  return (
+    <Screen kind="tab" title={formatDate(monthStart, 'monthYear')} actions={pagingButtons}>
+      {query.isError ? (
+        <ErrorState onRetry={() => void query.refetch()} />
+      ) : (
+        <>
+          <MonthCard
+            month={month}
+            selectedDate={selectedDate}
+            markersByDate={markersByDate}
+            onSelect={setPickedDate}
+            onPage={pageMonth}
+          />
+          <DaySection
+            date={selectedDate}
+            isDosePredicted={markersByDate[selectedDate]?.includes('predicted') ?? false}
+            onGoToToday={monthStart === currentMonthStart ? undefined : () => setPickedDate(null)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

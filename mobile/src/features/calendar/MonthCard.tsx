@@ -1,0 +1,116 @@
+import { useMemo } from 'react';
+import { PanResponder, StyleSheet, View } from 'react-native';
+
+import { CALENDAR_MARKERS, listMonthWeeks, type MarkersByDate } from '@/core/calendar';
+import type { MedicationForm } from '@/core/catalog/catalog';
+import type { DateRange, IsoDate } from '@/core/dates';
+import { Caption } from '@/design/AppText';
+import { Card } from '@/design/Card';
+import { Row } from '@/design/layout';
+import { spacing } from '@/design/tokens';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
+import { calendarText } from '@/i18n/calendar';
+
+import { DayCell } from './DayCell';
+import { MarkerShape } from './MarkerShape';
+
+const SWIPE_START_DISTANCE = 16;
+const SWIPE_PAGE_DISTANCE = 48;
+
+/** Calls `onPage` with 1 after a swipe to the left, and with -1 after one to the right. */
+function useSwipePaging(onPage: (monthCount: number) => void) {
+  return useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
+          Math.abs(dx) > Math.max(SWIPE_START_DISTANCE, 2 * Math.abs(dy)),
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderRelease(_event, { dx }) {
+          if (Math.abs(dx) > SWIPE_PAGE_DISTANCE) onPage(-Math.sign(dx));
+        },
+      }).panHandlers,
+    [onPage],
+  );
+}
+
+function MarkerLegend({ form }: { form: MedicationForm }) {
+  const markerNames = calendarText.markerNames(form);
+  return (
+    <Row aria-hidden wrap justify="space-between" style={styles.legend}>
+      {CALENDAR_MARKERS.map((marker) => (
+        <Row key={marker} gap="xs">
+          <MarkerShape marker={marker} />
+          <Caption maxFontSizeMultiplier={1.5}>{markerNames[marker]}</Caption>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+interface MonthCardProps {
+  month: DateRange;
+  selectedDate: IsoDate;
+  markersByDate: MarkersByDate;
+  onSelect: (date: IsoDate) => void;
+  onPage: (monthCount: number) => void;
+}
+
+export function MonthCard({
+  month,
+  selectedDate,
+  markersByDate,
+  onSelect,
+  onPage,
+}: MonthCardProps) {
+  const { formatter, locale } = useAppContext();
+  const today = useToday();
+  const form = useProfile().medication?.form ?? 'injection';
+  const swipeHandlers = useSwipePaging(onPage);
+  const weeks = listMonthWeeks(month.from, locale.firstWeekday);
+  return (
+    <Card {...swipeHandlers} style={styles.card}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((date) => (
+          <Caption key={date} align="center" maxFontSizeMultiplier={1.3} style={styles.column}>
+            {formatter.formatDate(date, 'narrowWeekday')}
+          </Caption>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={formatter.formatDate(month.from, 'monthYear')}>
+        {weeks.map((dates) => (
+          <View key={dates[0]} style={styles.week}>
+            {dates.map((date) =>
+              date < month.from || date > month.to ? (
+                <View key={date} style={styles.column} />
+              ) : (
+                <DayCell
+                  key={date}
+                  date={date}
+                  markers={markersByDate[date]}
+                  form={form}
+                  isToday={date === today}
+                  isSelected={date === selectedDate}
+                  onSelect={onSelect}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      <MarkerLegend form={form} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+  legend: {
+    columnGap: 6,
+    rowGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+});

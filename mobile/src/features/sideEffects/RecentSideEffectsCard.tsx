@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { listNewestSideEffects } from '@/db/sideEffectRepository';
+import { AppText, Caption } from '@/design/AppText';
+import { TextButton } from '@/design/Button';
+import { Card } from '@/design/Card';
+import { Row } from '@/design/layout';
+import { DividedList } from '@/design/List';
+import { QueryView } from '@/design/QueryView';
+import { spacing } from '@/design/tokens';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { sideEffectsText } from '@/i18n/sideEffects';
+
+import { SideEffectRow } from './SideEffectRow';
+
+const ROW_COUNT = 3;
+
+const text = sideEffectsText.recent;
+
+export function RecentSideEffectsCard() {
+  const query = useRecordQuery({
+    key: ['recentSideEffects'],
+    recordKinds: ['sideEffects'],
+    load: (db) => listNewestSideEffects(db, ROW_COUNT),
+  });
+  return (
+    <QueryView query={query} loadingHeight={100}>
+      {(sideEffects) => (
+        <Card style={styles.card}>
+          <Row>
+            <AppText variant="heading" role="heading" style={styles.title}>
+              {text.title}
+            </AppText>
+            <TextButton
+              label={text.add}
+              accessibilityLabel={text.addLabel}
+              onPress={() => router.push('/log/side-effect')}
+            />
+          </Row>
+          {sideEffects.length === 0 && <Caption style={styles.empty}>{text.empty}</Caption>}
+          <DividedList>
+            {sideEffects.map((sideEffect) => (
+              <SideEffectRow key={sideEffect.id} sideEffect={sideEffect} showsDate />
+            ))}
+          </DividedList>
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 6 },
+  title: { flex: 1 },
+  empty: { marginBottom: spacing.gap },
+});
