@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, type IsoDate } from '@/core/dates';
+import { addDays, toLocalDate, toLocalTime, type IsoDate } from '@/core/dates';
 import { getPresetIntervalDays } from '@/core/records/medication';
 import type { Profile } from '@/core/records/profile';
 import type { SkippedDose } from '@/core/records/skippedDose';
 import type { Supply } from '@/core/records/supply';
 import { computeSchedule, type Schedule } from '@/core/schedule';
 
+import type { FakeNotifier } from '../fakeNotifier';
 import { buildMedication, buildProfile, buildShot } from './records';
 
 /** Returns `firstDate` and the dates that follow it at `gaps`, in days. */
@@ -55,4 +56,9 @@ export function buildSchedule(
   });
   if (!schedule) throw new Error('shotDates must contain at least one date');
   return schedule;
+}
+
+/** Returns each pending notification as `date time` on the phone's wall clock. */
+export function listReminderTimes({ scheduled }: FakeNotifier): string[] {
+  return scheduled.map(({ date }) => `${toLocalDate(date)} ${toLocalTime(date)}`);
 }

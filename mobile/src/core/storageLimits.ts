@@ -1,7 +1,7 @@
 import type { Supply, SupplyContainer } from './records/supply';
 
 export type StorageLimit =
-  /** Counts from the first use, refrigerated or not. */
+  /** Counts from the first use. */
   | { kind: 'after_opening'; dayCount: number; maxDoseCount?: number }
   /** Counts only the time out of the refrigerator, so it gives no date. */
   | { kind: 'room_temperature'; dayCount: number };

@@ -21,11 +21,11 @@ export const remindersText = {
   settings: {
     title: 'Reminders',
     pause: 'Pause reminders',
-    pauseHint: 'None are sent until you turn this off',
+    pauseHint: 'Until you turn this off',
     time: 'Reminder time',
     lead: 'Advance notice',
     describeLead: (hours: number) =>
-      hours === 0 ? 'No advance notice' : `${pluralize(hours, 'hour')} before`,
+      hours === 0 ? 'At reminder time' : `${pluralize(hours, 'hour')} before`,
     leadPreset: (hours: number) => (hours === 0 ? 'None' : `${hours} h`),
     showName: 'Name the medication',
     showNameHint: 'Others could read it on your lock screen',

@@ -15,8 +15,8 @@ const modeNames: Record<Profile['scheduleMode'], string> = {
 
 const modeDescriptions: Record<Profile['scheduleMode'], string> = {
   history: 'Learns your rhythm from the doses you log.',
-  fixed_interval: 'Always the same number of days after your last dose.',
-  weekdays: 'The same days each week, even after a late dose.',
+  fixed_interval: 'A set number of days after each dose.',
+  weekdays: 'The same days, even after a late dose.',
 };
 
 /** `noun` is `shot` or `pill`. */
@@ -55,6 +55,7 @@ export const scheduleText = {
   },
   title: 'Schedule and reminders',
   describeInterval,
+  change: 'Change schedule',
   modeNames,
   modeDescriptions,
   noMedication: {
@@ -78,7 +79,7 @@ export const scheduleText = {
     title: 'Move next dose',
     subtitle: 'For travel or a busy day',
     date: 'New date',
-    current: 'Current date',
+    current: (date: string) => `Your next dose is due ${date}.`,
     intervalHint: 'Later doses count from the day you take this one.',
     weekdaysHint: 'Later doses stay on your usual days.',
     saved: (date: string) => `Next dose moved to ${date}`,

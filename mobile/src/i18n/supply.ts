@@ -30,7 +30,7 @@ function describeStorageLimit(name: string, limit: StorageLimit): string {
     return `The ${name} label allows ${limit.dayCount} days in total out of the fridge, at up to 30 °C (86 °F).`;
   }
   const doseLimit = limit.maxDoseCount ? ` or after ${limit.maxDoseCount} doses` : '';
-  return `The ${name} label says to discard it ${limit.dayCount} days after first use${doseLimit}, even if refrigerated.`;
+  return `The ${name} label says to discard it ${limit.dayCount} days after first use${doseLimit}.`;
 }
 
 /** `noun` is `shot` or `pill`. */
@@ -48,11 +48,12 @@ export const supplyText = {
   refillSoon: 'Refill soon',
   useBy: {
     expiry: (date: string) => `Expiry date ${date}`,
-    in_use_limit: (date: string) => `Limit after opening: ${date}`,
+    in_use_limit: (date: string) => `Opened, use by ${date}`,
   },
   expiredWarning: 'A supply is past its date and no longer counted. Ask your pharmacist about it.',
   listTitle: 'Your supplies',
-  listHint: 'Each dose you log comes out of the oldest one. Used-up ones go when you add another.',
+  listHint:
+    'Each dose you log comes from the oldest one. Used-up ones are cleared when you add another.',
   empty: {
     title: 'Never run out',
     message: 'Add your pens, vials or pills. Pennant counts them down and reminds you to refill.',

@@ -1,13 +1,13 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-
 import { findCatalogMedication } from '@/core/catalog/catalog';
 import { addDays, type IsoDate } from '@/core/dates';
 import { getMoveRange, type Schedule } from '@/core/schedule';
-import { Caption } from '@/design/AppText';
+import { AppText, Caption } from '@/design/AppText';
 import { Banner } from '@/design/Banner';
 import { Card } from '@/design/Card';
 import { ChipGroup } from '@/design/Chip';
-import { ListCard, ListRow } from '@/design/List';
+import { Column } from '@/design/layout';
+import { ListCard } from '@/design/List';
+import { spacing } from '@/design/tokens';
 import { scheduleText } from '@/i18n/schedule';
 
 import { DateField } from '../forms/DateTimeFields';
@@ -50,13 +50,22 @@ function MoveDoseForm({ schedule }: { schedule: Schedule }) {
 
   return (
     <FormScreen title={text.title} form={form}>
-      <ListCard>
-        <ListRow
-          icon={CalendarClock}
-          accent="violet"
-          title={text.current}
-          value={formatDate(schedule.nextDate, 'weekdayMonthDay')}
+      <Card>
+        <Column gap="xs">
+          <AppText variant="bodyStrong">
+            {text.current(formatDate(schedule.nextDate, 'weekdayMonthDay'))}
+          </AppText>
+          <Caption>
+            {schedule.recurrence.basis === 'weekdays' ? text.weekdaysHint : text.intervalHint}
+          </Caption>
+        </Column>
+        <ChipGroup
+          {...fieldProps}
+          options={shortcuts}
+          chipStyle={{ flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.sm }}
         />
+      </Card>
+      <ListCard>
         <DateField
           {...fieldProps}
           minDate={range.from}
@@ -64,16 +73,6 @@ function MoveDoseForm({ schedule }: { schedule: Schedule }) {
           error={form.getError('date')}
         />
       </ListCard>
-      <Card>
-        <ChipGroup
-          {...fieldProps}
-          options={shortcuts}
-          chipStyle={{ flexGrow: 1, minWidth: '45%' }}
-        />
-        <Caption>
-          {schedule.recurrence.basis === 'weekdays' ? text.weekdaysHint : text.intervalHint}
-        </Caption>
-      </Card>
       {medication?.minimumGapDays ? (
         <Banner message={scheduleText.minimumGap(medication.name, medication.minimumGapDays)} />
       ) : null}

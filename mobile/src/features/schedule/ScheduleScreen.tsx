@@ -21,25 +21,18 @@ import { runAction } from '../runtime/actions';
 import { useAppContext } from '../runtime/useAppContext';
 import { useProfile } from '../runtime/useProfile';
 import { Countdown } from './Countdown';
-import { describeWeekdays } from './describeSchedule';
 import { deleteSkippedDose, skipDose } from './skipDose';
 import { useSchedule } from './useSchedule';
 
 const { move, skip } = scheduleText;
 
 function PatternRow() {
-  const context = useAppContext();
-  const { scheduleMode, scheduleWeekdays, intervalDays } = useProfile();
-  const subtitle = {
-    history: scheduleText.modeDescriptions.history,
-    fixed_interval: scheduleText.describeInterval(intervalDays),
-    weekdays: describeWeekdays(context, scheduleWeekdays),
-  }[scheduleMode];
+  const { scheduleMode } = useProfile();
   return (
     <ListRow
       icon={Repeat}
-      title={scheduleText.modeNames[scheduleMode]}
-      subtitle={subtitle}
+      title={scheduleText.change}
+      subtitle={scheduleText.modeNames[scheduleMode]}
       onPress={() => router.navigate('/schedule/edit')}
     />
   );

@@ -25,7 +25,7 @@ export function listWeekdays(firstWeekday: number): number[] {
   );
 }
 
-export function describeWeekdays(
+function describeWeekdays(
   { formatter, locale }: LocaleContext,
   weekdays: readonly number[],
 ): string {

@@ -57,6 +57,7 @@ function ContentsFields({ form }: FieldProps) {
           options={INJECTION_CONTAINER_OPTIONS}
           value={values.container}
           onChange={(container) => form.updateValues({ container })}
+          chipStyle={{ flexGrow: 1 }}
         />
       )}
       <NumberField
