@@ -12,8 +12,10 @@ export async function upsertPhoto(db: Db, photo: Photo): Promise<void> {
     .onConflictDoUpdate({ target: photoTable.id, set: photo });
 }
 
-export async function deletePhotoById(db: Db, id: string): Promise<void> {
-  await db.delete(photoTable).where(eq(photoTable.id, id));
+/** Returns whether the photo existed. */
+export async function deletePhotoById(db: Db, id: string): Promise<boolean> {
+  const deletedRows = await db.delete(photoTable).where(eq(photoTable.id, id)).returning();
+  return deletedRows.length > 0;
 }
 
 export async function findPhotoById(db: Db, id: string): Promise<Photo | null> {

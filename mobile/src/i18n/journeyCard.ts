@@ -14,6 +14,8 @@ export const journeyCardText = {
   currentWeight: 'Now',
   targetWeight: 'Goal',
   doseCounts: { injection: 'Shots', oral: 'Pills', mixed: 'Doses' },
+  dose: 'Dose',
+  lastDose: 'Last dose',
   topSideEffects: 'Top side effects',
   noSideEffects: 'No side effects logged',
   sideEffectSummary: (entryCount: number, average: string) =>

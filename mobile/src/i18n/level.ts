@@ -18,8 +18,8 @@ export const levelText = {
   approximateLevel: (level: string) => `About ${level}`,
   forecastTime: (time: string) => `${time} · forecast`,
   legend: {
-    history: 'From your shots',
-    forecast: 'With your predicted shots',
+    history: 'So far',
+    forecast: 'With predicted shots',
     forecastWithoutDoses: 'With no further shot',
   },
   excludedDoses: (ingredient: string) =>

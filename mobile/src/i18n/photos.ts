@@ -24,8 +24,7 @@ export const photosText = {
     pickFailed: 'Couldn’t add that picture. Check your phone’s free space, or try another one.',
     settingsFailed: 'Couldn’t open settings. Open them from your home screen.',
     weight: 'Weight (optional)',
-    weightLoadFailed: 'Couldn’t look up your weight for that date. You can type it in.',
-    privacyNote: 'Pennant keeps its own copy on this phone, without the location.',
+    privacyNote: 'Kept on this phone, without its location data.',
     save: 'Save photo',
     denied: {
       title: 'The camera is off for Pennant',

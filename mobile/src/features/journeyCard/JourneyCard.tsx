@@ -48,7 +48,7 @@ function Stats({ stats }: { stats: readonly JourneyStat[] }) {
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={index < stats.length - 1 && styles.weightStat}
+          style={index < stats.length - 1 && styles.leadingStat}
         >
           <CardText>{label}</CardText>
           <CardText variant="label">{value}</CardText>
@@ -95,14 +95,16 @@ export function JourneyCard({ journey, photo, captureRef }: JourneyCardProps) {
           </Row>
           <CardText>{formatter.formatDate(today, 'monthDayYear')}</CardText>
         </Row>
-        <Row gap="md" align="flex-start">
-          <Column fill gap="xs">
-            <CardText style={styles.treatment}>{treatment}</CardText>
-            <CardText variant={photo ? 'display' : 'figure'}>{headline}</CardText>
-            {journey.trendPoints.length > 1 && <TrendLine points={journey.trendPoints} />}
-          </Column>
-          {photo && <CardPhoto photo={photo} />}
-        </Row>
+        <Column gap={photo ? 'gap' : 'xs'}>
+          <CardText style={styles.treatment}>{treatment}</CardText>
+          <Row gap="md">
+            <Column fill gap="xs">
+              <CardText variant={photo ? 'display' : 'figure'}>{headline}</CardText>
+              {journey.trendPoints.length > 1 && <TrendLine points={journey.trendPoints} />}
+            </Column>
+            {photo && <CardPhoto photo={photo} />}
+          </Row>
+        </Column>
         <Stats stats={stats} />
         <TopSideEffects summaries={journey.topSideEffects} />
       </View>
@@ -122,6 +124,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: STATS_COLOR,
   },
-  weightStat: { flexGrow: 1 },
+  leadingStat: { flexGrow: 1 },
   sideEffect: { rowGap: 0 },
 });

@@ -13,6 +13,7 @@ import { ListCard, ListRow } from '@/design/List';
 import { QueryView } from '@/design/QueryView';
 import { photoStyle } from '@/design/recordStyles';
 import { Screen } from '@/design/Screen';
+import { spacing } from '@/design/tokens';
 import { openNewPhotoForm } from '@/features/photos/PhotosEmptyState';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import { usePhotosQuery } from '@/features/photos/usePhotos';
@@ -37,7 +38,7 @@ export function JourneyCardScreen() {
     mutationFn: () => shareJourneyCard(context, cardRef),
     onError: () => context.showToast({ message: text.shareFailed, tone: 'error' }),
   });
-  const photos = usePhotosQuery().data ?? [];
+  const { data: photos = [], isPending: arePhotosPending } = usePhotosQuery();
   // Each visit starts without a photo, so that none is shared by accident. A null `id` selects the
   // newest photo.
   const [selection, setSelection] = useState<{ id: string | null } | null>(null);
@@ -63,7 +64,7 @@ export function JourneyCardScreen() {
         {(journey) => <JourneyCard journey={journey} photo={photo} captureRef={cardRef} />}
       </QueryView>
       {photo && (
-        <Card style={{ paddingBottom: 0, gap: 0 }}>
+        <Card style={{ paddingBottom: spacing.xs, gap: 0 }}>
           <PhotoStrip
             label={text.photo.choose}
             photos={photos}
@@ -77,7 +78,7 @@ export function JourneyCardScreen() {
         </Card>
       )}
       <ListCard>
-        {!photo && (
+        {!photo && !arePhotosPending && (
           <ListRow
             icon={ImageIcon}
             accent={photoStyle.accent}

@@ -36,7 +36,9 @@ function getHeadline(journey: Journey, profile: Profile, formatter: Formatter, t
   return text.weekNumber(Math.floor(dayCount / DAYS_PER_WEEK) + 1);
 }
 
-/** A weight that the user has not set or logged is left out. */
+const MIN_STAT_COUNT = 3;
+
+/** A weight that the user has not set or logged is left out, and dose figures fill the row. */
 function listStats(journey: Journey, profile: Profile, formatter: Formatter): JourneyStat[] {
   const weightStats = [
     { label: text.startWeight, weightKg: journey.startWeightKg },
@@ -48,7 +50,15 @@ function listStats(journey: Journey, profile: Profile, formatter: Formatter): Jo
   const form = profile.medication?.form ?? 'injection';
   const hasOneForm = (journey.firstShot?.form ?? form) === form;
   const label = text.doseCounts[hasOneForm ? form : 'mixed'];
-  return [...weightStats, { label, value: formatter.formatNumber(journey.shotCount) }];
+  const stats = [...weightStats, { label, value: formatter.formatNumber(journey.shotCount) }];
+  if (stats.length < MIN_STAT_COUNT && profile.doseMg !== null) {
+    stats.push({ label: text.dose, value: formatter.formatDose(profile.doseMg) });
+  }
+  if (stats.length < MIN_STAT_COUNT && journey.newestShot) {
+    const value = formatter.formatDate(journey.newestShot.localDate, 'monthDayYear');
+    stats.push({ label: text.lastDose, value });
+  }
+  return stats;
 }
 
 export function describeJourney(

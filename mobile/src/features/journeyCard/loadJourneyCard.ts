@@ -5,7 +5,7 @@ import type { Shot } from '@/core/records/shot';
 import { computeWeightChange, type WeightChange } from '@/core/weightChange';
 import type { Db } from '@/db/database';
 import { findGoal } from '@/db/goalRepository';
-import { countShots, findFirstShot } from '@/db/shotRepository';
+import { countShots, findFirstShot, findNewestShot } from '@/db/shotRepository';
 import { summarizeSideEffects, type SideEffectSummary } from '@/db/sideEffectRepository';
 import { findStartWeightKg, listWeights } from '@/db/weightRepository';
 
@@ -14,6 +14,7 @@ const MAX_TREND_POINT_COUNT = 60;
 
 export interface Journey {
   firstShot: Shot | null;
+  newestShot: Shot | null;
   shotCount: number;
   startWeightKg: number | null;
   currentWeightKg: number | null;
@@ -29,6 +30,7 @@ export async function loadJourneyCard(db: Db): Promise<Journey> {
   const startWeightKg = await findStartWeightKg(db);
   return {
     firstShot: await findFirstShot(db),
+    newestShot: await findNewestShot(db),
     shotCount: await countShots(db),
     startWeightKg,
     currentWeightKg: weights.at(-1)?.weightKg ?? null,

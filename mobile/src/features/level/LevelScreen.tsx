@@ -103,7 +103,7 @@ function LevelHistory({ ingredient }: { ingredient: Ingredient }) {
             <Card>
               <CurrentLevel level={level} ingredient={ingredient} />
               <Column>
-                <Caption align="right" aria-hidden>
+                <Caption align="right" aria-hidden maxFontSizeMultiplier={1.2}>
                   {levelText.unit}
                 </Caption>
                 <LevelChart key={rangeName} curve={level.curve} />

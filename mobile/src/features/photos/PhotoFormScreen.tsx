@@ -12,7 +12,6 @@ import { FormLoader, FormScreen } from '@/features/forms/FormScreen';
 import { useForm } from '@/features/forms/useForm';
 import { WeightField } from '@/features/forms/WeightField';
 import { createWeightInput, type WeightInput } from '@/features/forms/weightInput';
-import { runAction } from '@/features/runtime/actions';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
@@ -58,22 +57,18 @@ function PhotoForm({ title, data }: { title: string; data: PhotoFormData }) {
     save: (values) => savePhoto(context, buildPhoto(values)).then(() => true),
   });
 
-  function changeDate(takenOn: IsoDate): void {
-    form.updateValues({ takenOn });
-    runAction(
-      context,
-      async () => {
-        const weightKg = await context.database.read((db) => findRecentWeightKg(db, takenOn));
-        if (isWeightEnteredRef.current) return;
-        form.updateValues({ weight: createWeightInput(context.formatter, weightKg, weightUnit) });
-      },
-      text.weightLoadFailed,
-    );
+  /** Applies `changes` with the weight logged by their date, or with none if that read fails. */
+  async function updateDatedValues(changes: Partial<PhotoValues> & { takenOn: IsoDate }) {
+    const weightKg = await context.database
+      .read((db) => findRecentWeightKg(db, changes.takenOn))
+      .catch(() => null);
+    const weight = createWeightInput(context.formatter, weightKg, weightUnit);
+    form.updateValues(isWeightEnteredRef.current ? changes : { ...changes, weight });
   }
 
   function handleImport({ fileName, takenOn }: ImportedFile): void {
-    form.updateValues({ fileName });
-    if (!isDateEnteredRef.current) changeDate(takenOn && takenOn < today ? takenOn : today);
+    if (isDateEnteredRef.current) return form.updateValues({ fileName });
+    void updateDatedValues({ fileName, takenOn: takenOn && takenOn < today ? takenOn : today });
   }
 
   return (
@@ -95,7 +90,7 @@ function PhotoForm({ title, data }: { title: string; data: PhotoFormData }) {
           error={form.getError('takenOn')}
           onChange={(takenOn) => {
             isDateEnteredRef.current = true;
-            changeDate(takenOn);
+            void updateDatedValues({ takenOn });
           }}
         />
       </ListCard>

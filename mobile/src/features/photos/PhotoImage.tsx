@@ -68,5 +68,5 @@ export function PhotoImage({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', justifyContent: 'center', borderRadius: radius.md },
-  missing: { alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
+  missing: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: '12%' },
 });

@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import type { Photo } from '@/core/records/photo';
-import { radius, spacing } from '@/design/tokens';
 import { photosText } from '@/i18n/photos';
 
 import { PhotoImage } from './PhotoImage';
@@ -10,7 +9,7 @@ import { usePhotoLabels } from './usePhotos';
 
 function PhotoPage({ photo, size }: { photo: Photo; size: LayoutRectangle }) {
   return (
-    <View style={[styles.page, { width: size.width, height: size.height }]}>
+    <View style={{ width: size.width, height: size.height }}>
       <PhotoImage
         fileName={photo.fileName}
         resizeMode="contain"
@@ -74,6 +73,5 @@ export function PhotoPager(props: PhotoPagerProps) {
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  page: { paddingHorizontal: spacing.md },
-  image: { flex: 1, borderRadius: radius.lg },
+  image: { flex: 1, borderRadius: 0, backgroundColor: 'transparent' },
 });

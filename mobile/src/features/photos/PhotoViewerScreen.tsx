@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,12 +8,12 @@ import { useState } from 'react';
 
 import type { Photo } from '@/core/records/photo';
 import { AppText, Caption } from '@/design/AppText';
+import { Button } from '@/design/Button';
 import { IconButton } from '@/design/IconButton';
 import { Column, Row } from '@/design/layout';
 import { navigateBack } from '@/design/navigateBack';
 import { QueryView } from '@/design/QueryView';
 import { Screen } from '@/design/Screen';
-import { runAction } from '@/features/runtime/actions';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { commonText } from '@/i18n/common';
 import { photosText } from '@/i18n/photos';
@@ -34,54 +35,60 @@ function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps) {
   const { date, weight } = usePhotoLabels(photo);
   const index = photos.indexOf(photo);
   const selectIndex = (nextIndex: number) => onSelect((photos[nextIndex] ?? photo).id);
-  const actions = (
+  const deletion = useMutation({
+    mutationFn: () => deletePhoto(context, photo).then(navigateBack),
+    onError: () => context.showToast({ message: commonText.deleteFailed, tone: 'error' }),
+  });
+  const deleteButton = (
+    <IconButton
+      icon={Trash}
+      label={photosText.delete}
+      isDisabled={deletion.isPending || deletion.isSuccess}
+      onPress={() => deletion.mutate()}
+    />
+  );
+  const footer = (
     <>
-      <IconButton
-        icon={Pencil}
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          label={photosText.viewer.older}
+          isDisabled={index === 0}
+          onPress={() => selectIndex(index - 1)}
+        />
+        <Column fill accessible aria-live="polite">
+          <AppText variant="heading" align="center">
+            {date}
+          </AppText>
+          <Caption align="center">
+            {[weight, photosText.viewer.position(index + 1, photos.length)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Caption>
+        </Column>
+        <IconButton
+          icon={ChevronRight}
+          label={photosText.viewer.newer}
+          isDisabled={index === photos.length - 1}
+          onPress={() => selectIndex(index + 1)}
+        />
+      </Row>
+      <Button
         label={photosText.edit}
+        icon={Pencil}
+        variant="secondary"
+        isCompact
         onPress={() => router.push({ pathname: '/log/photo', params: { id: photo.id } })}
-      />
-      <IconButton
-        icon={Trash}
-        label={photosText.delete}
-        onPress={() =>
-          runAction(
-            context,
-            () => deletePhoto(context, photo).then(navigateBack),
-            commonText.deleteFailed,
-          )
-        }
       />
     </>
   );
-  const footer = (
-    <Row>
-      <IconButton
-        icon={ChevronLeft}
-        label={photosText.viewer.older}
-        isDisabled={index === 0}
-        onPress={() => selectIndex(index - 1)}
-      />
-      <Column fill accessible aria-live="polite">
-        <AppText variant="heading" align="center">
-          {date}
-        </AppText>
-        <Caption align="center">
-          {[weight, photosText.viewer.position(index + 1, photos.length)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Caption>
-      </Column>
-      <IconButton
-        icon={ChevronRight}
-        label={photosText.viewer.newer}
-        isDisabled={index === photos.length - 1}
-        onPress={() => selectIndex(index + 1)}
-      />
-    </Row>
-  );
   return (
-    <Screen title={photosText.viewer.title} actions={actions} footer={footer} isScrollable={false}>
+    <Screen
+      title={photosText.viewer.title}
+      actions={deleteButton}
+      footer={footer}
+      isScrollable={false}
+    >
       <PhotoPager photos={photos} index={index} onIndexChange={selectIndex} />
     </Screen>
   );

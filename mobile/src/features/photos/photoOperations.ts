@@ -1,5 +1,5 @@
-import { createPhotoEntrySchema, type Photo } from '@/core/records/photo';
 import { toLocalDate } from '@/core/dates';
+import { createPhotoEntrySchema, type Photo } from '@/core/records/photo';
 import { validateRecord } from '@/core/validation';
 import { deletePhotoById, upsertPhoto } from '@/db/photoRepository';
 import { showUndoToast } from '@/features/runtime/actions';
@@ -50,7 +50,9 @@ export async function savePhoto(context: AppContext, photo: unknown): Promise<vo
 export async function deletePhoto(context: AppContext, photo: Photo): Promise<void> {
   const releaseFile = () => releasePhotoFiles(context, [photo.fileName]);
   context.photoStore.reservedFileNames.add(photo.fileName);
-  await context.database.write((db) => deletePhotoById(db, photo.id));
+  const wasDeleted = await context.database.write((db) => deletePhotoById(db, photo.id));
+  // After a double tap, a second toast would expire the first and so delete the file.
+  if (!wasDeleted) return;
   await refreshRecords(context, 'photos');
   showUndoToast(
     context,

@@ -6,7 +6,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { MAX_QUESTION_COUNT, type VisitQuestion } from '@/core/records/visitQuestion';
-import { computeWeightChange } from '@/core/weightChange';
 import { Caption } from '@/design/AppText';
 import { Button } from '@/design/Button';
 import { IconButton } from '@/design/IconButton';
@@ -33,9 +32,8 @@ const PERIOD_OPTIONS = (['1m', '3m', '6m', '1y', 'all'] as const).map((value) =>
 function ReportContents({ report }: { report: Report }) {
   const { formatDate, formatWeightChange } = useFormatter();
   const { medication, weightUnit } = useProfile();
-  const { range, shots, onTimeRate, weights, sideEffectCount } = report;
+  const { range, shots, onTimeRate, weights, weightChange, sideEffectCount } = report;
   const { contents } = text;
-  const weightChange = computeWeightChange(weights);
   const doseSummary = contents.doseSummary(
     shots.length,
     onTimeRate && formatOnTimePercent(onTimeRate),

@@ -9,6 +9,7 @@ import type { Shot } from '@/core/records/shot';
 import type { VisitQuestion } from '@/core/records/visitQuestion';
 import type { Schedule } from '@/core/schedule';
 import { tabulateSideEffects, type SideEffectTable } from '@/core/sideEffectsByDose';
+import { computeWeightChange, type WeightChange } from '@/core/weightChange';
 import type { Db } from '@/db/database';
 import { findGoal } from '@/db/goalRepository';
 import { listShots } from '@/db/shotRepository';
@@ -37,6 +38,8 @@ export interface Report {
   /** Covers the current medication only, since earlier ones had other schedules. */
   onTimeRate: OnTimeRate | null;
   weights: WeightPoint[];
+  /** From the period's first weight; for the whole history, from the start weight. */
+  weightChange: WeightChange | null;
   startWeightKg: number | null;
   targetWeightKg: number | null;
   sideEffectCount: number;
@@ -65,6 +68,7 @@ export async function loadReport(db: Db, period: ReportPeriod, today: IsoDate): 
   const effectiveShots = nearbyShots.slice(Math.max(0, nearbyShots.length - shots.length - 1));
   const weights = await listWeights(db, range);
   const sideEffects = await listSideEffects(db, range);
+  const startWeightKg = await findStartWeightKg(db);
   const schedule = await loadSchedule(db);
   const firstDates = [shots[0]?.localDate, weights[0]?.date, sideEffects[0]?.localDate];
   const [firstEntryDate = today] = firstDates.filter((date) => date !== undefined).sort();
@@ -78,7 +82,8 @@ export async function loadReport(db: Db, period: ReportPeriod, today: IsoDate): 
     skippedDoseCount: (await listSkippedDoses(db, range)).length,
     onTimeRate: schedule && computeCurrentOnTimeRate(schedule, shots),
     weights,
-    startWeightKg: await findStartWeightKg(db),
+    weightChange: computeWeightChange(weights, monthCount === null ? startWeightKg : null),
+    startWeightKg,
     targetWeightKg: (await findGoal(db))?.targetWeightKg ?? null,
     sideEffectCount: sideEffects.length,
     sideEffectTable: tabulateSideEffects(sideEffects, effectiveShots, SIDE_EFFECT_TABLE_LIMITS),

@@ -2,7 +2,6 @@ import { addDays, getWeekRange } from '@/core/dates';
 import type { OnTimeRate } from '@/core/onTimeRate';
 import { getMedicationName } from '@/core/records/medication';
 import type { Recurrence } from '@/core/schedule';
-import { computeWeightChange } from '@/core/weightChange';
 import type { Formatter } from '@/i18n/formatter';
 import { reportDocumentText as text } from '@/i18n/report';
 
@@ -41,7 +40,7 @@ function renderOnTimeTile(rate: OnTimeRate | null): Markup {
 }
 
 function renderWeightTile({ report, profile, formatter }: DocumentContext): Markup {
-  const change = computeWeightChange(report.weights);
+  const change = report.weightChange;
   const latestWeight = report.weights.at(-1);
   if (!change || !latestWeight) {
     return renderTile(text.weightChange, text.missingValue, text.weightChangeUnavailable);
