@@ -13,6 +13,7 @@ test('Progress with six months of history', async ({ page }) => {
   await openApp(page, '/progress', { history: 'sixMonths', now: FIXED_NOW, plan: 'yearly' });
   await captureScreen(page, 'week-current');
   await clickButton(page, 'Previous week');
+  await page.getByRole('img', { name: 'Logged on Thursday' }).waitFor();
   await captureScreen(page, 'week-previous');
   await selectOption(page, 'Results');
   await captureScreen(page, 'results-full');

@@ -10,6 +10,6 @@ export const timelineText = {
   previously: (dose: string) => `Was ${dose}`,
   percentLost: (percent: number) => `${percent}% lost`,
   goalReached: 'Goal reached',
-  describeWeight: (weight: string, change: string) => `${weight} · ${change} since the start`,
+  describeWeight: (weight: string, loss: string) => `${weight}, down ${loss} from the start`,
   photo: 'Progress photo',
 };

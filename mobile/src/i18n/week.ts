@@ -20,8 +20,8 @@ export const weekText = {
   },
   openCalendar: 'Open calendar',
   weight: {
-    sinceWeekBefore: 'Since the week before',
-    sinceDay: (weekday: string) => `Since ${weekday}`,
+    sinceWeekBefore: 'Change from the week before',
+    sinceDay: (weekday: string) => `Change since ${weekday}`,
     loggedOn: (weekday: string) => `Logged ${weekday}`,
   },
   doses: {

@@ -19,8 +19,8 @@ import {
 import { ChartFrame } from './ChartFrame';
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_WIDTH = 38;
-const BAR_WIDTH_RATIO = 0.72;
+const MAX_BAR_WIDTH = 32;
+const BAR_WIDTH_RATIO = 0.62;
 const MUTED_OPACITY = 0.35;
 
 export interface Bar {
@@ -40,6 +40,8 @@ interface BarChartProps {
   accent: AccentName;
   /** Shown below the chart until a bar is touched. */
   caption: string;
+  /** Always shown below the caption. */
+  footnote?: string;
   formatValue: (value: number) => string;
   /** Replaces the computed value ticks. */
   ticks?: readonly number[];
@@ -65,7 +67,7 @@ function computeAxis({ bars, ticks, target, formatValue }: BarChartProps) {
 }
 
 export function BarChart(props: BarChartProps) {
-  const { title, bars, accent, caption, formatValue, target, height = 112 } = props;
+  const { title, bars, accent, caption, footnote, formatValue, target, height = 112 } = props;
   const { accents, colors } = useTheme();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const touchedBar = touchedIndex === null ? undefined : bars[touchedIndex];
@@ -136,9 +138,12 @@ export function BarChart(props: BarChartProps) {
       >
         {renderPlot}
       </ChartFrame>
-      <Caption tone={touchedBar ? 'text' : 'mutedText'}>
-        {touchedBar?.description ?? caption}
-      </Caption>
+      <Column>
+        <Caption tone={touchedBar ? 'text' : 'mutedText'}>
+          {touchedBar?.description ?? caption}
+        </Caption>
+        {footnote ? <Caption>{footnote}</Caption> : null}
+      </Column>
     </Column>
   );
 }

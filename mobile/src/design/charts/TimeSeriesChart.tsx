@@ -15,7 +15,7 @@ import { SeriesLines, type ChartSegment } from './SeriesLines';
 const Y_AXIS_WIDTH = 34;
 const MARKER_RADIUS = 6;
 const MIN_TIME_TICK_SPACING = 52;
-const MIN_VALUE_TICK_SPACING = 28;
+const MIN_VALUE_TICK_SPACING = 24;
 
 export interface TimeSeriesChartProps {
   /** In time order, with any number of points. Memoize a long series. */

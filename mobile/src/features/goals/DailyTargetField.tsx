@@ -61,6 +61,7 @@ export const DailyTargetField = memo(function DailyTargetField({
 });
 
 const styles = StyleSheet.create({
-  label: { minHeight: 51 },
-  field: { width: '46%' },
+  // The label takes the spare width, so the field grows only when it wraps onto its own line.
+  label: { flexGrow: 1000, minHeight: 51 },
+  field: { flexGrow: 1, flexBasis: '44%', minWidth: 0 },
 });

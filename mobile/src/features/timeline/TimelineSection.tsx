@@ -67,7 +67,7 @@ export function TimelineSection() {
       // The declarations require `data` and `renderItem` here, which Timeline supplies itself.
       options={listProps as ComponentProps<typeof Timeline>['options']}
       showTime={false}
-      lineColor={colors.border}
+      lineColor={colors.primaryTint}
       lineWidth={LINE_WIDTH}
       renderDetail={renderEventCard}
       renderCircle={renderEventIcon}

@@ -8,7 +8,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { getMedicationName } from '@/core/records/medication';
 import type { TimelineEvent } from '@/core/timeline';
-import type { WeightUnit } from '@/core/units';
+import { getScalarWeightUnit, type WeightUnit } from '@/core/units';
 import { doseStyles, getDoseAccentName, photoStyle, type RecordStyle } from '@/design/recordStyles';
 import type { Formatter } from '@/i18n/formatter';
 import { doseNouns, siteNames } from '@/i18n/names';
@@ -41,7 +41,7 @@ export function getEventHref(event: TimelineEvent): Href {
 
 export function describeEvent(
   event: TimelineEvent,
-  { formatDose, formatWeight, formatWeightChange }: Formatter,
+  { formatDose, formatWeight }: Formatter,
   weightUnit: WeightUnit,
 ): { title: string; detail: string | null } {
   switch (event.type) {
@@ -57,7 +57,7 @@ export function describeEvent(
           percentLost === null ? timelineText.goalReached : timelineText.percentLost(percentLost),
         detail: timelineText.describeWeight(
           formatWeight(weightKg, weightUnit),
-          formatWeightChange(changeKg, weightUnit),
+          formatWeight(-changeKg, getScalarWeightUnit(weightUnit)),
         ),
       };
     }

@@ -39,7 +39,6 @@ export function WeekMetricCard({ metric }: { metric: WeekMetric }) {
           formatValue(periodTarget),
           formatValue(dailyTarget),
         );
-  const changeText = describeChange();
   return (
     <Card>
       <CardHeader
@@ -69,10 +68,10 @@ export function WeekMetricCard({ metric }: { metric: WeekMetric }) {
           target={dailyTarget === null ? null : fromStoredValue(dailyTarget, unit)}
           formatValue={formatNumber}
           caption={totalText}
+          footnote={describeChange()}
           height={100}
         />
       )}
-      {changeText && <Caption style={{ marginTop: -10 }}>{changeText}</Caption>}
     </Card>
   );
 }

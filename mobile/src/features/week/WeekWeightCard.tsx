@@ -10,6 +10,7 @@ import { WEIGHT_FORM_ACTION } from '@/features/progress/logActions';
 import { createWeightChartProps, toChartPoints } from '@/features/progress/weightChart';
 import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
+import { describeWeightChange } from '@/i18n/metrics';
 import { metricNames } from '@/i18n/names';
 import { weekText } from '@/i18n/week';
 
@@ -19,7 +20,7 @@ const text = weekText.weight;
 
 export function WeekWeightCard({ week: { range, weights, previousWeight } }: { week: Week }) {
   const formatter = useFormatter();
-  const { formatDate, formatWeight, formatWeightChange } = formatter;
+  const { formatDate, formatWeight } = formatter;
   const { weightUnit } = useProfile();
   const { accents } = useTheme();
   const isCurrentWeek = useToday() <= range.to;
@@ -40,7 +41,11 @@ export function WeekWeightCard({ week: { range, weights, previousWeight } }: { w
   }
 
   const baseline = previousWeight ?? firstWeight;
-  const changeKg = lastWeight.weightKg - baseline.weightKg;
+  const change = describeWeightChange(
+    formatter,
+    lastWeight.weightKg - baseline.weightKg,
+    weightUnit,
+  );
   const hasChange = baseline !== lastWeight;
   const describeWeekday = hasChange ? text.sinceDay : text.loggedOn;
   const color = accents[metricStyles.weight.accent].color;
@@ -56,10 +61,7 @@ export function WeekWeightCard({ week: { range, weights, previousWeight } }: { w
         }
         detail={
           hasChange && (
-            <Badge
-              label={formatWeightChange(changeKg, weightUnit)}
-              accent={changeKg < 0 ? 'green' : 'slate'}
-            />
+            <Badge label={change.label} accent={change.direction === 'down' ? 'green' : 'slate'} />
           )
         }
       />
@@ -72,7 +74,7 @@ export function WeekWeightCard({ week: { range, weights, previousWeight } }: { w
             x: toEpochDay(date),
             label: formatDate(date, 'narrowWeekday'),
           }))}
-          height={124}
+          height={132}
         />
       )}
     </Card>
