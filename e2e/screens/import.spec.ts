@@ -38,7 +38,7 @@ test('Import questions and a failed write', async ({ page }) => {
   await captureScreen(page, 'import-date-question');
 
   await clickButton(page, /Day first/);
-  await expect(page.getByText('Which unit are the weights in?')).toBeVisible();
+  await expect(page.getByText('Pounds or kilograms?')).toBeVisible();
   await captureScreen(page, 'import-unit-question');
 
   await clickButton(page, /Pounds/);

@@ -45,12 +45,12 @@ export const importText = {
   reading: { title: 'Reading your file…', message: 'Nothing is added until you say so.' },
   questions: {
     weightUnit: {
-      title: 'Which unit are the weights in?',
+      title: 'Pounds or kilograms?',
       kg: 'Kilograms',
       lb: 'Pounds',
     },
     waterUnit: {
-      title: 'Which unit is the water in?',
+      title: 'Ounces or milliliters?',
       ml: 'Milliliters',
       oz: 'Fluid ounces',
     },
@@ -91,6 +91,7 @@ export const importText = {
       `Columns that aren’t imported: ${names.join(', ')}${unlistedCount > 0 ? ` and ${unlistedCount} more` : ''}.`,
     skippedDetail: (source: ValueSource) =>
       source.text === '' ? formatLocation(source) : `${formatLocation(source)} · “${source.text}”`,
+    skippedNotice: (count: string) => `${count} skipped, listed below`,
     skippedTitle: (count: string) => `Skipped (${count})`,
     writeFailed: {
       title: 'Nothing was imported',
@@ -129,6 +130,7 @@ export function getImportErrorMessage(
     too_many_rows: `It has more than ${formatNumber(MAX_ROW_COUNT)} rows. Export a shorter period, or split the file.`,
     malformed_json: 'The file is damaged or cut short. Export it again from the other app.',
     malformed_quotes: `Row ${rowNumber} has a quotation mark that isn’t closed. Fix that row and try again.`,
+    row_too_long: `Row ${rowNumber} is far too long to be an entry. Remove it and try again.`,
     no_data_rows: 'It has no entries, only headings. Export it again from the other app.',
     not_text: `It isn’t a CSV text file. If it’s a ZIP file, unzip it first. ${SAVE_AS_CSV}`,
     unknown_format:

@@ -18,6 +18,9 @@ interface ChunkRow {
 /** Small enough to parse within one frame. */
 export const CHUNK_LENGTH = 32 * 1024;
 
+/** A row is parsed without a pause, so its length bounds the longest block of the thread. */
+const MAX_ROW_LENGTH = 8 * CHUNK_LENGTH;
+
 /** Parses `text`, whose lines end with `\n`. Its last row is partial when `text` is a prefix. */
 export function parseChunk(text: string, delimiter: string): ChunkRow[] {
   const rows: ChunkRow[] = [];
@@ -55,7 +58,11 @@ export function* parseCsvRows(
   while (offset < text.length) {
     const chunkRows = parseChunk(text.slice(offset, offset + chunkLength), delimiter);
     const isLastChunk = offset + chunkLength >= text.length;
-    if (!isLastChunk) chunkRows.pop();
+    const partialRow = isLastChunk ? undefined : chunkRows.pop();
+    if (partialRow && chunkRows.length === 0 && chunkLength >= MAX_ROW_LENGTH) {
+      const code = partialRow.hasQuoteError ? 'malformed_quotes' : 'row_too_long';
+      throw new ImportError(code, rows.length + 1);
+    }
     for (const { cells, hasQuoteError } of chunkRows) {
       const rowNumber = rows.length + 1;
       if (hasQuoteError) throw new ImportError('malformed_quotes', rowNumber);

@@ -5,6 +5,7 @@ export type ImportErrorCode =
   | 'malformed_quotes'
   | 'no_data_rows'
   | 'not_text'
+  | 'row_too_long'
   | 'too_many_rows'
   | 'unknown_format'
   | 'unsupported_version';

@@ -22,13 +22,18 @@ describe('a file that cannot be read', () => {
     ['not_text', 'PK\u0003\u0004\0\0'],
     ['malformed_json', '{"exportVersion":2,"days":[{'],
     ['unsupported_version', '{"exportVersion":3,"days":[]}'],
-  ])('throws %s for %j', (code, text) => {
-    expect(() => parseImportFile(text, { now })).toThrow(expect.objectContaining({ code }));
+  ] as const)('throws %s for %j', (code, text) => {
+    expect(() => parseImportFile(text, { now })).toThrow(new ImportError(code));
   });
 
   it('names the row of an unclosed quote', () => {
     const text = 'Date,Weight,Note\n2026-08-15,85,\n2026-08-16,84,"oops\n2026-08-17,83,';
     expect(() => parseImportFile(text, { now })).toThrow(new ImportError('malformed_quotes', 3));
+  });
+
+  it('names a row that is too long to parse without a pause', () => {
+    const text = `Date,Weight\n2026-08-15,85${','.repeat(MEGABYTE)}1`;
+    expect(() => parseImportFile(text, { now })).toThrow(new ImportError('row_too_long', 2));
   });
 
   it.each([

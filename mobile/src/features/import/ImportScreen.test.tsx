@@ -5,6 +5,7 @@ import { press } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { ALL_DATES } from '@/core/dates';
+import { findProfile } from '@/db/profileRepository';
 import { countShots } from '@/db/shotRepository';
 import { listWeights } from '@/db/weightRepository';
 
@@ -55,7 +56,7 @@ it('asks each question with an example and applies the answers', async () => {
   await press('Import 2 entries');
 
   const [weight] = await app.database.read((db) => listWeights(db, ALL_DATES));
-  expect(weight).toEqual({ date: '2026-06-02', weightKg: expect.closeTo(86.36, 2) });
+  expect(weight).toEqual({ date: '2026-06-02', weightKg: 190.4 * 0.45359237 });
 });
 
 it('lets the answers be changed from the preview', async () => {
@@ -150,4 +151,34 @@ it('returns to onboarding after an import without a profile', async () => {
 
   expect(app.getPathname()).toBe('/onboarding');
   expect(await app.database.read(countShots)).toBe(3);
+});
+
+it('fills in the medication, dose and start weight of onboarding', async () => {
+  const app = await renderApp({
+    profile: null,
+    configure: ({ notifier }) => (notifier.permission = 'undetermined'),
+  });
+  await press('Import a history');
+  await chooseFile(app, SHOTSY_CSV);
+  await press('Import 9 entries');
+
+  await press(/^(Get started|Continue)$/);
+  expect(screen.getByRole('radio', { name: 'Wegovy' })).toBeChecked();
+  await press('Wegovy', 'radio');
+  await press('Continue');
+  await press('Continue');
+  await press('Not now');
+
+  expect(await app.database.read(findProfile)).toMatchObject({
+    doseMg: 0.5,
+    startWeightKg: 204.6 * 0.45359237,
+  });
+});
+
+it('opens from Settings', async () => {
+  const app = await renderApp({ url: '/settings' });
+
+  await press(/^Import/);
+
+  expect(app.getPathname()).toBe('/import');
 });

@@ -34,11 +34,8 @@ function formatAnswers({ dateOrder, weightUnit, waterUnit }: ImportAnswers): str
     .join(' · ');
 }
 
-function NewRecordsCard({
-  preview: { counts, dateRange, duplicateCount },
-}: {
-  preview: ImportPreview;
-}) {
+function NewRecordsCard({ preview }: { preview: ImportPreview }) {
+  const { counts, dateRange, duplicateCount, skippedRows } = preview;
   const formatter = useFormatter();
   if (!dateRange) {
     return duplicateCount > 0 ? (
@@ -56,6 +53,9 @@ function NewRecordsCard({
           <Caption>{text.readyLabel}</Caption>
           <AppText variant="display">{text.entryCount(formatter, getTotalCount(counts))}</AppText>
           <AppText tone="mutedText">{text.dateRange(from, to)}</AppText>
+          {skippedRows.length > 0 && (
+            <Caption>{text.skippedNotice(formatter.formatNumber(skippedRows.length))}</Caption>
+          )}
         </Column>
         <Divider />
         <RecordCountList counts={counts} />

@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { ImportError } from '@/core/import/importError';
 import { getTotalCount, type RecordCounts } from '@/core/import/importSummary';
 import type { ImportOptions } from '@/core/import/importTypes';
-import { navigateBack } from '@/design/navigateBack';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useHasProfile } from '@/features/runtime/useProfile';
 import { getImportErrorMessage, importText } from '@/i18n/import';
@@ -82,7 +82,7 @@ export function useImportFlow() {
       message: importText.done.message(context.formatter, getTotalCount(counts)),
     });
     // Onboarding continues at once, prefilled from the imported records.
-    if (isMounted.current) navigateBack();
+    if (isMounted.current) router.dismissTo('/onboarding');
   }
 
   async function confirmImport(parsedState: ParsedState): Promise<void> {
