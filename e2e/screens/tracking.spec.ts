@@ -40,7 +40,7 @@ test('Log side effect', async ({ page }) => {
   await openApp(page, '/log/side-effect', { history: 'newUser', now: FIXED_NOW });
   await page.getByRole('radio', { name: 'Nausea' }).click();
   await captureScreen(page, 'log-side-effect');
-  await page.getByRole('radio', { name: 'Something else' }).click();
+  await page.getByRole('radio', { name: 'Other' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Dizziness');
   await page.getByRole('radio', { name: 'Very severe' }).click();
   await captureScreen(page, 'log-side-effect-urgent');

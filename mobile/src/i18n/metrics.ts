@@ -46,7 +46,7 @@ export const metricsText = {
     lastEntry: (weight: string, date: string) => `Last entry: ${weight} · ${date}`,
     sinceLastEntry: (change: string) => `${change} since last entry`,
     since: (change: string, date: string) => `${change} since ${date}`,
-    replaces: (weight: string) => `This day already has ${weight}. Saving replaces it.`,
+    replaces: (weight: string) => `Replaces the ${weight} logged for this day.`,
     confirmMove: (weight: string, date: string) => ({
       title: 'Replace that day’s weight?',
       message: `${date} already has a weight of ${weight}. A day keeps one weight.`,
@@ -61,7 +61,7 @@ export const metricsText = {
   latestWeight: {
     emptyTitle: 'Log your first weight',
     emptyMessage: 'See your progress from day one',
-    startWeight: 'Start weight · Tap to log today’s',
+    startWeight: 'Your start weight',
     summary: (weight: string, date: string) => `Latest weight: ${weight}, ${date}`,
     sinceStart: (change: string) => `${change} since you started`,
   },
@@ -102,7 +102,7 @@ export function formatEarlierDate(
   date: IsoDate,
 ): string {
   if (countDaysBetween(earlierDate, date) < DAYS_PER_WEEK)
-    return formatDate(earlierDate, 'weekday');
+    return formatDate(earlierDate, 'shortWeekday');
   const isSameYear = earlierDate.slice(0, 4) === date.slice(0, 4);
   return formatDate(earlierDate, isSameYear ? 'monthDay' : 'monthDayYear');
 }

@@ -14,7 +14,7 @@ export const sideEffectsText = {
   save: 'Save side effect',
   kindQuestion: 'What are you feeling?',
   kindRequired: 'Choose a side effect.',
-  customKind: 'Something else',
+  customKind: 'Other',
   customName: 'Name',
   customNameHint: 'It will be in this list next time.',
   severity: 'Severity',

@@ -41,7 +41,9 @@ function MarkerLegend({ form }: { form: MedicationForm }) {
       {CALENDAR_MARKERS.map((marker) => (
         <Row key={marker} gap="xs">
           <MarkerShape marker={marker} />
-          <Caption maxFontSizeMultiplier={1.5}>{markerNames[marker]}</Caption>
+          <Caption maxFontSizeMultiplier={1.25} style={styles.legendLabel}>
+            {markerNames[marker]}
+          </Caption>
         </Row>
       ))}
     </Row>
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
+  legendLabel: { fontSize: 12 },
   legend: {
     columnGap: 6,
     rowGap: spacing.xs,

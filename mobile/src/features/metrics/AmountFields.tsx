@@ -108,5 +108,5 @@ export function AmountFields(props: AmountFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  quickAmount: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  quickAmount: { flexGrow: 1, minWidth: 52, paddingHorizontal: spacing.xs },
 });

@@ -44,7 +44,7 @@ function QuickAddTile({ type, total, dailyTarget, usualAmount }: QuickAddTileDat
       <Row gap="xs" align="flex-start">
         <Row fill wrap style={styles.name}>
           <IconBadge {...metricStyles[type]} size={30} />
-          <Caption maxFontSizeMultiplier={1.4}>{metricNames[type]}</Caption>
+          <Caption maxFontSizeMultiplier={1.15}>{metricNames[type]}</Caption>
         </Row>
         <SpringTouchable
           aria-label={metricsText.tiles.add(type, amountText)}

@@ -2,7 +2,6 @@ import { weightKgSchema } from '@/core/records/fields';
 import type { MetricEntry } from '@/core/records/metric';
 import { Caption } from '@/design/AppText';
 import { Badge } from '@/design/Badge';
-import { Banner } from '@/design/Banner';
 import { Card } from '@/design/Card';
 import { Column } from '@/design/layout';
 import { WeightField } from '@/features/forms/WeightField';
@@ -56,6 +55,11 @@ export function WeightFields({ form, editedEntry }: WeightFieldsProps) {
           label={metricNames.weight}
           unit={weightUnit}
           value={weight}
+          hint={
+            replacedWeightKg
+              ? text.replaces(formatter.formatWeight(replacedWeightKg, weightUnit))
+              : undefined
+          }
           error={form.getError('value')}
           autoFocus={!editedEntry}
           onChange={(input) => form.updateValues({ weight: input })}
@@ -87,9 +91,6 @@ export function WeightFields({ form, editedEntry }: WeightFieldsProps) {
         </Column>
       </Card>
       <MetricDateCard form={form} />
-      {replacedWeightKg ? (
-        <Banner message={text.replaces(formatter.formatWeight(replacedWeightKg, weightUnit))} />
-      ) : null}
     </>
   );
 }
