@@ -16,6 +16,23 @@ test('the weight chart reads the day under a tap and follows a sideways drag', a
   await expect(chart).toContainText('Jan 11, 2027 · 7.5 mg');
 });
 
+test('a vertical swipe that starts on the chart scrolls the screen', async ({ page }) => {
+  const options = { history: 'sixMonths', now: FIXED_NOW, plan: 'yearly' } as const;
+  await openApp(page, '/progress?section=results', options);
+  const chart = page.getByRole('img', { name: /^Weight chart/ });
+  await expect(chart).toBeInViewport({ ratio: 1 });
+
+  const session = await page.context().newCDPSession(page);
+  for (let y = 380; y >= 140; y -= 20) {
+    const type = y === 380 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 180, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(chart).not.toBeInViewport({ ratio: 1 });
+  await expect(chart).not.toContainText('·');
+});
+
 test('the journey loads earlier pages down to the first shot', async ({ page }) => {
   const options = { history: 'fiveYears', now: FIXED_NOW, plan: 'yearly' } as const;
   await openApp(page, '/progress?section=journey', options);

@@ -27,6 +27,10 @@ test('Results with five years of history', async ({ page }) => {
   const options = { history: 'fiveYears', now: FIXED_NOW, plan: 'yearly' } as const;
   await openApp(page, '/progress?section=results', options);
   await captureScreen(page, 'results-five-years');
+  await selectOption(page, '3 months');
+  await page.getByRole('img', { name: /^Weight chart/ }).click();
+  await page.getByRole('img', { name: /^Average side-effect severity/ }).click();
+  await captureScreen(page, 'results-touched');
 });
 
 test('Progress without entries', async ({ page }) => {

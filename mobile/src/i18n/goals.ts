@@ -29,11 +29,10 @@ export const goalsText = {
     beyondHorizonDetail:
       'That’s at your pace of the last 4 weeks, and it updates with each weight.',
     reachedDetail: 'You reached your goal. Congratulations!',
-    steadyDetail:
-      'Your weight has held steady or risen over the last 4 weeks. Plateaus are common.',
+    steadyDetail: 'Your weight has held steady or risen over the last 4 weeks.',
     missingWeights: (count: number) =>
       `Log ${pluralize(count, 'more weight')} to see a projected date`,
-    missingWeightsDetail: 'It takes weights from 3 different days in the last 4 weeks.',
+    missingWeightsDetail: 'It takes 3 weights from the last 4 weeks.',
     earlyEstimate: 'This is an early estimate, from under 2 weeks of weights.',
     pace: (weeklyChange: string) => `Your pace over the last 4 weeks is ${weeklyChange} a week.`,
   },

@@ -34,16 +34,16 @@ export const progressText = {
       title: 'See what each dose did',
       benefits: [
         'Your weight trend, colored by dose',
-        'Side effects by week and by day after a shot',
+        'The days your side effects come',
         'Daily averages against your targets',
       ],
     },
     journey: {
-      title: 'Your whole journey in one line',
+      title: 'See your whole journey',
       benefits: [
         'Every shot and each change of dose',
         'A milestone for each 5% you lose',
-        'Your photos, where they happened',
+        'Your photos along the way',
       ],
     },
   },

@@ -47,7 +47,7 @@ export const resultsText = {
     weekOf: (date: string) => `Week of ${date}`,
     noEntries: 'none logged',
     describeWeek: (average: string, count: number) =>
-      `${average} of ${MAX_SEVERITY}, ${countEntries(count)}`,
+      `severity ${average} of ${MAX_SEVERITY}, ${countEntries(count)}`,
   },
   averages: {
     title: 'Daily averages',

@@ -1,7 +1,5 @@
 import { pluralize } from './plural';
 
-const unchanged = 'Same as the week before';
-
 export const weekText = {
   getWeekName: (weeksAgo: number) =>
     ['This week', 'Last week'][weeksAgo] ?? `${weeksAgo} weeks ago`,
@@ -9,7 +7,6 @@ export const weekText = {
   nextWeek: 'Next week',
   noneLogged: 'None logged',
   loggedCount: (count: number) => `${count} logged`,
-  unchanged,
   emptyCurrentWeek: {
     title: 'A fresh week',
     message: 'Log a dose, a weight or a glass of water, and your week takes shape here.',
@@ -33,6 +30,7 @@ export const weekText = {
     setTargets: 'Set targets',
     editTargets: 'Edit targets',
     invitation: { title: 'Log a metric', subtitle: 'Water, protein, steps and more show here' },
+    unchanged: 'Same as the week before',
     notLogged: 'not logged',
     dailyAverage: 'a day',
     total: (total: string) => `${total} in all`,
@@ -48,7 +46,7 @@ export const weekText = {
       `${pluralize(count, 'time')} · ${severity.toLowerCase()}${count > 1 ? ' on average' : ''}`,
     describeChange: (change: number) =>
       change === 0
-        ? unchanged
+        ? 'As many as the week before'
         : `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'} than the week before`,
   },
 };

@@ -37,6 +37,14 @@ describe('positionLabels', () => {
     expect(positionLabels(labels, line, plot)).toMatchObject([{ left: 30, bottom: 60 }]);
   });
 
+  test('a label clears a sloping line between two distant points', () => {
+    const slope = [
+      { x: 0, y: 30 },
+      { x: 300, y: 90 },
+    ];
+    expect(positionLabels([{ x: 300, ...size }], slope, plot)).toMatchObject([{ bottom: 80 }]);
+  });
+
   test('a label at the end moves inside the container', () => {
     expect(positionLabels([{ x: 290, ...size }], line, plot)).toMatchObject([{ right: 300 }]);
   });

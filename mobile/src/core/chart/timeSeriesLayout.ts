@@ -66,6 +66,16 @@ function isOverlapping(first: Bounds, second: Bounds): boolean {
   );
 }
 
+/** Returns the y of each point from `left` to `right`, and of the line where it crosses them. */
+function listCoveredYs(line: readonly ChartPoint[], left: number, right: number): number[] {
+  return line.flatMap((end, index) => {
+    const start = line[index - 1] ?? end;
+    if (end.x < left || start.x > right) return [];
+    const interpolateY = createLinearScale({ min: start.x, max: end.x }, start.y, end.y);
+    return [interpolateY(Math.max(left, start.x)), interpolateY(Math.min(right, end.x))];
+  });
+}
+
 /**
  * Positions each label above `line`, starting at its `x` and kept inside `container`. A label
  * that would overlap a later one is omitted, so the most recent always shows.
@@ -79,7 +89,7 @@ export function positionLabels<Label extends { x: number; width: number; height:
   for (const label of [...labels].reverse()) {
     const left = clampValue(label.x, container.left, container.right - label.width);
     const right = left + label.width;
-    const coveredYs = line.filter(({ x }) => x >= left && x <= right).map(({ y }) => y);
+    const coveredYs = listCoveredYs(line, left, right);
     const top = Math.max(container.top, Math.min(container.bottom, ...coveredYs) - label.height);
     const bounds = { left, right, top, bottom: top + label.height };
     if (positionedLabels.some((other) => isOverlapping(bounds, other))) continue;

@@ -6,7 +6,7 @@ import { computeTimeSeriesLayout, findSegmentAt } from '@/core/chart/timeSeriesL
 import { computeTimeTicks, type TimeTick } from '@/core/chart/timeTicks';
 
 import { useTheme } from '../useTheme';
-import { GridLines, X_AXIS_HEIGHT, XAxisLabels, YAxisLabels } from './axes';
+import { ChartLabel, GridLines, X_AXIS_HEIGHT, XAxisLabels, YAxisLabels } from './axes';
 import { ChartFrame } from './ChartFrame';
 import { ChartReadout, type PointDescription } from './ChartReadout';
 import { SEGMENT_LABEL_HEIGHT, SegmentLabels } from './SegmentLabels';
@@ -27,6 +27,8 @@ export interface TimeSeriesChartProps {
   ticks?: readonly { x: number; label: string }[];
   /** Without it there is no value axis. */
   formatValue?: (y: number) => string;
+  /** Shown above the value axis. */
+  valueUnit?: string;
   /** Without it the chart ignores touches. */
   describePoint?: (point: ChartPoint) => PointDescription;
   xDomain?: Domain;
@@ -44,14 +46,15 @@ interface PlotProps extends TimeSeriesChartProps {
 }
 
 function usePlotLayout(props: PlotProps) {
-  const { segments, width, height, xDomain, startsAtZero, minValueSpan } = props;
+  const { segments, width, height, xDomain, startsAtZero, minValueSpan, valueUnit } = props;
   const hasValueAxis = props.formatValue !== undefined;
   return useMemo(() => {
-    const hasLabels = segments.some(({ label }) => label !== undefined);
+    const hasTopLabels =
+      valueUnit !== undefined || segments.some(({ label }) => label !== undefined);
     const plot = {
       left: MARKER_RADIUS,
       right: width - MARKER_RADIUS - (hasValueAxis ? Y_AXIS_WIDTH : 0),
-      top: hasLabels ? SEGMENT_LABEL_HEIGHT : MARKER_RADIUS + 2,
+      top: hasTopLabels ? SEGMENT_LABEL_HEIGHT : MARKER_RADIUS + 2,
       bottom: height - X_AXIS_HEIGHT,
     };
     // A hidden axis can have dense ticks, which fit the data more closely.
@@ -60,7 +63,7 @@ function usePlotLayout(props: PlotProps) {
     const options = { plot, xDomain, startsAtZero, minSpan: minValueSpan, maxTickCount };
     const points = segments.flatMap((segment) => segment.points);
     return { ...computeTimeSeriesLayout(segments, options), plot, points };
-  }, [segments, width, height, xDomain, startsAtZero, minValueSpan, hasValueAxis]);
+  }, [segments, width, height, xDomain, startsAtZero, minValueSpan, valueUnit, hasValueAxis]);
 }
 
 function Plot(props: PlotProps) {
@@ -108,6 +111,9 @@ function Plot(props: PlotProps) {
           labels={valueTicks.map((y) => ({ position: scaleY(y), text: formatValue(y) }))}
         />
       )}
+      {props.valueUnit ? (
+        <ChartLabel style={{ top: 0, right: 0 }}>{props.valueUnit}</ChartLabel>
+      ) : null}
       <XAxisLabels
         labels={ticks.map(({ x, label }) => ({ position: scaleX(x), text: label }))}
         width={width}

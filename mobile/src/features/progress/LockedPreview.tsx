@@ -9,6 +9,7 @@ import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
+import { spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { useOpenFeature } from '@/features/plus/useOpenFeature';
 import { progressText } from '@/i18n/progress';
@@ -33,7 +34,7 @@ export function LockedPreview({ feature, illustration }: LockedPreviewProps) {
       <AppText variant="title" role="heading">
         {title}
       </AppText>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.benefits}>
         {benefits.map((benefit) => (
           <Row key={benefit} align="flex-start">
             <Check color={accents.green.color} size={18} style={styles.check} />
@@ -48,6 +49,7 @@ export function LockedPreview({ feature, illustration }: LockedPreviewProps) {
 }
 
 const styles = StyleSheet.create({
+  benefits: { marginBottom: spacing.sm },
   check: { marginTop: 3, flexShrink: 0 },
   benefit: { flex: 1, fontSize: 15 },
 });

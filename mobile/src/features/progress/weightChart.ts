@@ -29,6 +29,7 @@ export function createWeightChartProps(
   );
   return {
     summary: progressText.weightChartSummary(descriptions),
+    valueUnit: axisUnit,
     minValueSpan: fromStoredValue(MIN_SPAN_KG, axisUnit),
     formatValue: (y: number) => formatNumber(y),
     formatTick: ({ date, style }) => formatDate(date, style),

@@ -19,25 +19,28 @@ export function AveragesCard({ metrics }: { metrics: readonly MetricSummary[] })
   const { formatAmount, formatMetric } = useFormatter();
   const profile = useProfile();
   return (
-    <Card style={{ gap: spacing.xs, paddingBottom: spacing.sm }}>
+    <Card style={metrics.length > 0 && { gap: spacing.xs, paddingBottom: spacing.sm }}>
       <CardHeader title={text.title} detail={text.period(AVERAGE_DAY_COUNT)} />
-      {metrics.length === 0 && <Caption>{text.none}</Caption>}
-      <DividedList>
-        {metrics.map(({ type, dailyAverage, dailyTarget, loggedDayCount }) => (
-          <ListRow
-            key={type}
-            {...metricStyles[type]}
-            title={metricNames[type]}
-            subtitle={text.describeBasis(
-              loggedDayCount,
-              dailyTarget === null
-                ? null
-                : formatAmount(dailyTarget, getDisplayUnit(type, profile)),
-            )}
-            value={formatMetric(type, dailyAverage ?? 0, profile)}
-          />
-        ))}
-      </DividedList>
+      {metrics.length === 0 ? (
+        <Caption>{text.none}</Caption>
+      ) : (
+        <DividedList>
+          {metrics.map(({ type, dailyAverage, dailyTarget, loggedDayCount }) => (
+            <ListRow
+              key={type}
+              {...metricStyles[type]}
+              title={metricNames[type]}
+              subtitle={text.describeBasis(
+                loggedDayCount,
+                dailyTarget === null
+                  ? null
+                  : formatAmount(dailyTarget, getDisplayUnit(type, profile)),
+              )}
+              value={formatMetric(type, dailyAverage ?? 0, profile)}
+            />
+          ))}
+        </DividedList>
+      )}
     </Card>
   );
 }

@@ -62,17 +62,20 @@ function PeriodRow({ period, weights }: { period: DosePeriod; weights: WeightPoi
 export function DoseHistoryCard({ results: { dosePeriods, weights } }: { results: Results }) {
   const [visibleCount, setVisibleCount] = useState(PERIODS_PER_PAGE);
   return (
-    <Card style={styles.card}>
+    <Card style={dosePeriods.length > 0 && styles.card}>
       <CardHeader title={text.title} />
-      {dosePeriods.length === 0 && <Caption>{text.none}</Caption>}
-      <DividedList>
-        {dosePeriods
-          .slice(-visibleCount)
-          .reverse()
-          .map((period, index) => (
-            <PeriodRow key={index} period={period} weights={weights} />
-          ))}
-      </DividedList>
+      {dosePeriods.length === 0 ? (
+        <Caption>{text.none}</Caption>
+      ) : (
+        <DividedList>
+          {dosePeriods
+            .slice(-visibleCount)
+            .reverse()
+            .map((period, index) => (
+              <PeriodRow key={index} period={period} weights={weights} />
+            ))}
+        </DividedList>
+      )}
       {dosePeriods.length > visibleCount && (
         <TextButton
           label={text.showEarlier}

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { addDays } from '@/core/dates';
 import {
   buildMedication,
   buildMetric,
@@ -47,17 +48,29 @@ test('a shorter range counts and draws only its own weights', async () => {
   expect(screen.getByRole('img', { name })).toBeVisible();
 });
 
+test.each([1, 2, 2000])('a chart of %d weights is drawn with its dose', async (weightCount) => {
+  const weights = Array.from({ length: weightCount }, (_, daysAgo) =>
+    buildMetric('weight', 90 + daysAgo / 100, addDays('2027-01-11', -daysAgo)),
+  );
+  await renderResults({ metrics: weights, shots: [buildShot('2027-01-04')] });
+  const chart = screen.getByRole('img', { name: /^Weight chart/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 326 } } });
+  expect(within(chart).getByText('2.5 mg', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('each dose has its own result, newest first', async () => {
   const shots = ['2026-11-02', '2026-12-07'].map((date) => buildShot(date));
   await renderResults({ metrics, shots: [...shots, buildShot('2026-12-14', { doseMg: 5 })] });
-  const results = screen.getAllByText(/^−\d kg$/).map((element) => element.children.join(''));
+  const results = screen.getAllByText(/^−\d kg$/).map((element) => element.children[0]);
   expect(results).toEqual(['−6 kg', '−4 kg']);
 });
 
 test('severity is averaged by week', async () => {
   const sideEffects = [1, 4].map((severity) => buildSideEffect('2027-01-05', { severity }));
   await renderResults({ sideEffects });
-  expect(screen.getByRole('img', { name: /Week of Jan 3: 2\.5 of 5, 2 entries/ })).toBeVisible();
+  expect(
+    screen.getByRole('img', { name: /Week of Jan 3: severity 2\.5 of 5, 2 entries/ }),
+  ).toBeVisible();
 });
 
 test('averages count logged days only', async () => {

@@ -28,7 +28,7 @@ export function WeekMetricCard({ metric }: { metric: WeekMetric }) {
     if (dailyAverage === null || metric.previousDailyAverage === null) return undefined;
     const change = dailyAverage - metric.previousDailyAverage;
     const amount = formatValue(Math.abs(change));
-    return amount === formatValue(0) ? weekText.unchanged : text.change(amount, change > 0);
+    return amount === formatValue(0) ? text.unchanged : text.change(amount, change > 0);
   }
 
   const totalText =

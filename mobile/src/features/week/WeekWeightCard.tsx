@@ -74,7 +74,7 @@ export function WeekWeightCard({ week: { range, weights, previousWeight } }: { w
             x: toEpochDay(date),
             label: formatDate(date, 'narrowWeekday'),
           }))}
-          height={132}
+          height={148}
         />
       )}
     </Card>
