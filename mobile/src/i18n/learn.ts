@@ -1,10 +1,10 @@
 export const learnText = {
   title: 'Learn',
   insights: { title: 'Insights', message: 'Plain answers for where you are in your treatment.' },
-  library: { title: 'Research library', message: 'Seven medications in plain words' },
+  library: { title: 'Research library', message: 'Seven medication profiles' },
   quiz: {
     title: 'Match quiz',
-    message: 'Eight questions, about two minutes',
+    message: 'Eight quick questions',
     savedResult: 'See your last result',
   },
   explore: 'Explore medications',

@@ -70,7 +70,7 @@ export const libraryText = {
     `Each step lasts at least ${stepLength}. Your provider decides every dose change.`,
   placebo: 'Placebo',
   placeboRate: (percent: string) => `placebo ${percent}`,
-  sideEffectNote: (dose: string) => `The share of people who had each one in trials of ${dose}.`,
+  sideEffectNote: (dose: string) => `How many people had each, in trials of ${dose}.`,
   trialName: (name: string, weekCount: number) => `${name} · ${pluralize(weekCount, 'week')}`,
   trialNote: 'Average weight lost by people without diabetes. Your own results may differ.',
   noTrials: 'It isn’t approved for weight management, so no weight-loss trial is shown here.',

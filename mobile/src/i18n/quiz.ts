@@ -71,7 +71,7 @@ const concerns: Record<SafetyConcern, string> = {
     'None of these medications should be used with medullary thyroid cancer or MEN 2 in you or your family.',
   allergy: 'A medication must not be used after a serious allergic reaction to it.',
   pregnancy:
-    'Weight treatment stops in pregnancy, semaglutide stops 2 months before a planned one, and the pills aren’t for use while breastfeeding.',
+    'These medications aren’t used for weight during pregnancy. Semaglutide is stopped 2 months before a planned pregnancy, and its pills aren’t for use while breastfeeding.',
   gastroparesis: 'These medications aren’t advised with severe gastroparesis.',
 };
 
@@ -126,7 +126,7 @@ export const quizText = {
   finish: 'See my matches',
   retake: 'Retake the quiz',
   resultTitle: 'Your matches',
-  takenOn: (date: string) => `From your answers on ${date}. Equal scores share a place.`,
+  takenOn: (date: string) => `Answered ${date}. Equal scores share a place.`,
   providerFirst: 'Talk to your provider first',
   points: (pointCount: number) => pluralize(pointCount, 'point'),
   /** Each medication is approved for exactly one aim, so `approvedAim` determines the other. */

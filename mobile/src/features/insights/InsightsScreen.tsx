@@ -1,27 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { INSIGHT_TOPICS, type InsightSummary, type InsightTopic } from '@/core/records/insight';
-import { Button, TextButton } from '@/design/Button';
+import { Button } from '@/design/Button';
 import { ChipGroup } from '@/design/Chip';
 import { IconButton } from '@/design/IconButton';
 import { QueryView } from '@/design/QueryView';
 import { Screen } from '@/design/Screen';
+import { screenContentStyle } from '@/design/ScreenFrame';
 import { spacing } from '@/design/tokens';
 import { Footnote } from '@/features/library/Footnote';
-import { runAction } from '@/features/runtime/actions';
 import { useAppContext, useSetting, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { UrgentBanner } from '@/features/sideEffects/UrgentBanner';
 import { commonText } from '@/i18n/common';
 import { insightsText } from '@/i18n/insights';
 
+import { ConsentSheet } from './ConsentSheet';
 import { requestInsight, type InsightOutcome } from './insightOperations';
 import { loadInsights } from './loadInsights';
 import { SummaryCard } from './SummaryCard';
-import { SummarySheet } from './SummarySheet';
 import { TopicPanel } from './TopicPanel';
 
 const TOPIC_OPTIONS = INSIGHT_TOPICS.map((value) => ({
@@ -38,8 +39,8 @@ export function InsightsScreen() {
   const context = useAppContext();
   const today = useToday();
   const hasConsent = useSetting('hasInsightConsent');
+  const scrollViewRef = useRef<ScrollView>(null);
   const [topic, setTopic] = useState<InsightTopic>('after_dose');
-  const [isConsentOpen, setConsentOpen] = useState(false);
   const query = useRecordQuery({
     key: ['insights', today],
     recordKinds: ['profile', 'shots', 'sideEffects', 'insights'],
@@ -52,22 +53,19 @@ export function InsightsScreen() {
 
   const insights = query.data;
   const isRequestedTopic = request.variables?.topic === topic;
-  const outcome = isRequestedTopic ? request.data : undefined;
+  const result = isRequestedTopic ? request.data : undefined;
+  const outcome = result?.status === 'consent_required' ? undefined : result;
   const savedLog = insights?.currentLogs.find((log) => log.topic === topic);
 
   function askForInsight(summary: InsightSummary): void {
-    if (hasConsent) request.mutate({ topic, summary });
-    else setConsentOpen(true);
-  }
-
-  async function grantConsent(summary: InsightSummary): Promise<void> {
-    setConsentOpen(false);
-    await context.settingsStore.getState().updateSettings({ hasInsightConsent: true });
+    // The urgent banner and a failure appear at the top, above a long answer.
+    scrollViewRef.current?.scrollTo({ y: 0 });
     request.mutate({ topic, summary });
   }
 
   return (
     <Screen
+      isScrollable={false}
       title={insightsText.title}
       actions={
         <IconButton
@@ -87,46 +85,39 @@ export function InsightsScreen() {
         )
       }
     >
-      <ChipGroup
-        label={insightsText.topic}
-        options={TOPIC_OPTIONS}
-        value={topic}
-        onChange={setTopic}
-        chipStyle={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
-      />
-      <UrgentBanner />
-      <QueryView query={query} loadingHeight={320}>
-        {({ summary }) => (
-          <>
-            <SummaryCard topic={topic} summary={summary} />
-            <TopicPanel
-              topic={topic}
-              summary={summary}
-              savedLog={savedLog}
-              outcome={outcome}
-              isWriting={isRequestedTopic && request.isPending}
-            />
-            {isConsentOpen && (
-              <SummarySheet
-                title={insightsText.consent.title}
+      <ScrollView ref={scrollViewRef} contentContainerStyle={screenContentStyle}>
+        <ChipGroup
+          label={insightsText.topic}
+          options={TOPIC_OPTIONS}
+          value={topic}
+          onChange={setTopic}
+          chipStyle={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
+        />
+        <UrgentBanner />
+        <QueryView query={query} loadingHeight={320}>
+          {({ summary }) => (
+            <>
+              <SummaryCard topic={topic} summary={summary} />
+              <TopicPanel
                 topic={topic}
                 summary={summary}
-                onClose={() => setConsentOpen(false)}
-              >
-                <Button
-                  label={insightsText.consent.agree}
-                  onPress={() => runAction(context, () => grantConsent(summary))}
+                savedLog={savedLog}
+                outcome={outcome}
+                isWriting={hasConsent && isRequestedTopic && request.isPending}
+              />
+              {result?.status === 'consent_required' && (
+                <ConsentSheet
+                  topic={topic}
+                  summary={summary}
+                  onConsent={() => askForInsight(summary)}
+                  onClose={request.reset}
                 />
-                <TextButton
-                  label={insightsText.consent.decline}
-                  onPress={() => setConsentOpen(false)}
-                />
-              </SummarySheet>
-            )}
-          </>
-        )}
-      </QueryView>
-      <Footnote text={insightsText.standingNote} />
+              )}
+            </>
+          )}
+        </QueryView>
+        <Footnote text={insightsText.standingNote} />
+      </ScrollView>
     </Screen>
   );
 }

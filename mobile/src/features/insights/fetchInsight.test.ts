@@ -102,6 +102,14 @@ describe('fetchInsight', () => {
     expect(await fetchInsight(services, request)).toEqual({ status: 'unconfirmed' });
   });
 
+  test('nothing is sent while offline', async () => {
+    const services = createSubscriber();
+    services.network.setOnline(false);
+
+    expect(await fetchInsight(services, request)).toEqual({ status: 'offline' });
+    expect(services.server.requests).toEqual([]);
+  });
+
   test('a failing keychain gives a service error', async () => {
     const services = createSubscriber();
     services.tokenStore.isFailing = true;

@@ -30,12 +30,20 @@ export async function deleteInsight(context: AppContext, id: string): Promise<vo
   await refreshRecords(context, 'insights');
 }
 
-/** Asks the server and saves its answer. Never rejects: an unsaved answer is still returned. */
+/**
+ * Asks the server and saves its answer. It sends nothing without the user's consent, and never
+ * rejects: an answer that cannot be saved is still returned.
+ */
 export async function requestInsight(
   context: AppContext,
   topic: InsightTopic,
   summary: InsightSummary,
-): Promise<InsightOutcome> {
+): Promise<InsightOutcome | { status: 'consent_required' }> {
+  if (!context.settingsStore.getState().hasInsightConsent) {
+    return (await context.network.isOnline())
+      ? { status: 'consent_required' }
+      : { status: 'offline' };
+  }
   const reply = await fetchInsight(context, { topic, ...summary });
   if (reply.status !== 'answered') return reply;
 

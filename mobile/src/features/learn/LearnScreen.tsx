@@ -9,7 +9,7 @@ import { AppText } from '@/design/AppText';
 import { Badge } from '@/design/Badge';
 import { Entrance } from '@/design/Entrance';
 import { IconBadge } from '@/design/IconBadge';
-import { Column, Row } from '@/design/layout';
+import { Row } from '@/design/layout';
 import { ListCard, ListRow } from '@/design/List';
 import { Screen } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
@@ -38,19 +38,17 @@ function InsightsCard({ onPress }: { onPress: () => void }) {
   return (
     <Touchable onPress={onPress}>
       <LinearGradient colors={GRADIENT_COLORS} end={{ x: 1, y: 1 }} style={styles.card}>
-        <Row justify="space-between">
+        <Row gap="gap">
           <IconBadge icon={GATED_FEATURES.insights.icon} size={44} />
-          <Row>
+          <Row fill wrap justify="space-between">
+            <AppText variant="title" tone="onHero">
+              {learnText.insights.title}
+            </AppText>
             <PlusBadge />
-            <ChevronRight color={colors.onHero} size={20} />
           </Row>
+          <ChevronRight color={colors.onHero} size={18} />
         </Row>
-        <Column gap="xs">
-          <AppText variant="title" tone="onHero">
-            {learnText.insights.title}
-          </AppText>
-          <AppText tone="onHero">{learnText.insights.message}</AppText>
-        </Column>
+        <AppText tone="onHero">{learnText.insights.message}</AppText>
         <Row wrap>
           {INSIGHT_TOPICS.map((topic) => (
             <Badge key={topic} label={insightsText.topicNames[topic]} accent="blue" />

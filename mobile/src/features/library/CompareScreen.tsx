@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.gap,
     borderRadius: radius.pill,
   },
   row: { paddingVertical: spacing.gap, gap: 2 },

@@ -27,10 +27,15 @@ const RULES: RenderRules = {
 /** Each entry replaces the library's style of the same name. */
 function createStyles({ colors }: Theme) {
   const heading = { fontFamily: fontFamilies.bold };
-  const listMarker = { minWidth: spacing.md, marginRight: spacing.xs, color: colors.primary };
+  const listMarker = {
+    ...textStyles.body,
+    minWidth: spacing.md,
+    marginRight: spacing.xs,
+    color: colors.primary,
+  };
   return {
     ...Object.fromEntries(HEADING_LEVELS.map((name) => [name, heading])),
-    body: { ...textStyles.body, color: colors.text, gap: spacing.sm },
+    body: { color: colors.text, gap: spacing.sm },
     paragraph: {},
     strong: heading,
     bullet_list: { gap: spacing.xs },
@@ -39,8 +44,8 @@ function createStyles({ colors }: Theme) {
     ordered_list_icon: listMarker,
     blockquote: { borderLeftWidth: 3, borderColor: colors.border, paddingLeft: spacing.gap },
     code_inline: {},
-    code_block: {},
-    fence: {},
+    code_block: textStyles.body,
+    fence: textStyles.body,
     link: {},
     hr: { height: 1, backgroundColor: colors.border },
     table: {},

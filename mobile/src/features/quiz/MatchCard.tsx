@@ -63,6 +63,9 @@ export function MatchCard({ match, aim }: { match: MedicationMatch; aim: QuizAns
         <ChevronRight color={colors.mutedText} size={18} />
       </Row>
       <Column gap="xs">
+        {aim !== profile.aim && (
+          <Reason icon={TriangleAlert} accent="amber" text={quizText.notApproved(profile.aim)} />
+        )}
         {metCriteria.map((criterion) => (
           <Reason
             key={criterion}
@@ -72,9 +75,6 @@ export function MatchCard({ match, aim }: { match: MedicationMatch; aim: QuizAns
             points={CRITERION_POINTS[criterion]}
           />
         ))}
-        {aim !== profile.aim && (
-          <Reason icon={TriangleAlert} accent="amber" text={quizText.notApproved(profile.aim)} />
-        )}
         {unmetCriteria
           .filter((criterion) => criterion !== 'aim')
           .map((criterion) => (

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+
+import { findNewestQuizResult } from '@/db/quizResultRepository';
+import { restartApp } from '@dev/testing/renderApp';
+import { renderSubscriberApp } from '@dev/testing/subscriber';
+import { press } from '@dev/testing/userActions';
+
+const MEDICATION_NAMES = /^(Ozempic|Wegovy|Mounjaro|Zepbound|Trulicity|Saxenda|Rybelsus)$/;
+
+async function startQuiz() {
+  const app = await renderSubscriberApp('/quiz');
+  await press('Start the quiz');
+  return app;
+}
+
+/** Answers as someone with sleep apnea who wants a weekly shot for weight. */
+async function answerQuestions(thyroidAnswer = 'No'): Promise<void> {
+  for (const answer of ['Losing weight', 'I’d prefer a shot', 'Once a week', 'It’s usually fine']) {
+    await press(answer, 'radio');
+    await press('Next');
+  }
+  await press('Obstructive sleep apnea', 'checkbox');
+  for (const answer of [thyroidAnswer, 'No', 'No']) {
+    await press('Next');
+    await press(answer, 'radio');
+  }
+}
+
+async function completeQuiz(thyroidAnswer?: string) {
+  const app = await startQuiz();
+  await answerQuestions(thyroidAnswer);
+  await press('See my matches');
+  return app;
+}
+
+it('needs an answer before the next question', async () => {
+  await startQuiz();
+
+  expect(screen.getByText('Question 1 of 8')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('keeps the answer when going back', async () => {
+  await startQuiz();
+  await press('Both', 'radio');
+  await press('Next');
+
+  await press('Back');
+
+  expect(screen.getByRole('radio', { name: 'Both' })).toBeChecked();
+});
+
+it('asks before discarding answers', async () => {
+  await startQuiz();
+  await press('Both', 'radio');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('ranks all seven with reasons, and ends with the provider note', async () => {
+  await completeQuiz();
+
+  const names = screen.getAllByText(MEDICATION_NAMES).map(({ props }) => String(props.children));
+  expect(names.join()).toBe('Zepbound,Wegovy,Saxenda,Mounjaro,Ozempic,Trulicity,Rybelsus');
+  expect(screen.getByRole('button', { name: /Zepbound/ })).toHaveTextContent(
+    /approved for sleep apnea/,
+  );
+  expect(screen.getAllByText('Not approved for weight management')).toHaveLength(4);
+  expect(screen.getByText(/Discuss your result with your provider/)).toBeOnTheScreen();
+  expect(screen.queryByText('Talk to your provider first')).toBeNull();
+});
+
+it('puts the contraindication notice above the ranking', async () => {
+  await completeQuiz('Yes');
+
+  const [firstText] = screen.getAllByText(/^(Talk to your provider first|Your matches)$/);
+  expect(firstText).toHaveTextContent('Talk to your provider first');
+});
+
+it('links a saved result to the library after a restart', async () => {
+  const app = await restartApp(await completeQuiz(), '/quiz');
+
+  await press(/Zepbound/);
+
+  expect(app.getPathname()).toBe('/library/zepbound');
+});
+
+it('keeps the answers when the save fails', async () => {
+  const app = await startQuiz();
+  await answerQuestions();
+  app.connection.failingSqlPattern = /insert into "quiz_results"/;
+  await press('See my matches');
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+
+  app.connection.failingSqlPattern = null;
+  await press('See my matches');
+
+  expect((await app.database.read(findNewestQuizResult))?.ranking[0]).toBe('zepbound');
+});
