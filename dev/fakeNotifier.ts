@@ -1,6 +1,6 @@
 import type { NotificationPermission, Notifier } from '@/services/notifier';
 
-export interface ScheduledNotification {
+interface ScheduledNotification {
   id: string;
   date: Date;
   title: string;

@@ -49,3 +49,9 @@ test('the schedule and its forms', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
   await captureScreen(page, 'schedule-weekdays');
 });
+
+test('a scheduling failure', async ({ page }) => {
+  const history = buildHistory('zepbound', 2.5, ['2027-01-07']);
+  await openApp(page, '/', { history, now: FIXED_NOW, failingSql: 'from "supplies"' });
+  await captureScreen(page, 'countdown-reminders-failed');
+});

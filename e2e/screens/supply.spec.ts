@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { buildProfile, buildShot } from '@dev/testing/records';
+import { buildSupply } from '@dev/testing/schedules';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -23,4 +24,19 @@ test('supply, from empty to a pen and a box', async ({ page }) => {
   await clickButton(page, 'Save');
   await expect(page.getByText('7 shots left')).toBeVisible();
   await captureScreen(page, 'supply');
+});
+
+test('a low and an expired supply', async ({ page }) => {
+  const history = {
+    profile: buildProfile(),
+    shots: [buildShot('2026-12-28'), buildShot('2027-01-04')],
+    supplies: [
+      buildSupply({ expiresOn: '2026-12-31' }),
+      buildSupply({ doseCount: 2, createdAt: 1 }),
+    ],
+  };
+  await openApp(page, '/', { history, now: FIXED_NOW });
+  await captureScreen(page, 'supply-low-today');
+  await clickButton(page, /1 shot left/);
+  await captureScreen(page, 'supply-low');
 });

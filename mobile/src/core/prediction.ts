@@ -19,7 +19,7 @@ export interface Prediction {
 }
 
 /** Returns the number of days between each pair of consecutive `sortedDates`. */
-export function listGaps(sortedDates: readonly IsoDate[]): number[] {
+function listGaps(sortedDates: readonly IsoDate[]): number[] {
   return sortedDates
     .slice(1)
     .map((date, index) => countDaysBetween(sortedDates[index] ?? date, date));

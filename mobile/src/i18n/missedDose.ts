@@ -18,7 +18,7 @@ const CALL_PROVIDER = 'Call your provider before your next dose';
 const SAXENDA_SKIP_RULE = 'to skip a missed dose, with no extra or larger dose to make up for it';
 const SAXENDA_GAP_RULE = 'more than 3 days since the last dose means restarting at a lower dose';
 
-export interface GuidanceText {
+interface GuidanceText {
   title: string;
   message: string;
   providerNote: string;

@@ -37,7 +37,7 @@ export const remindersText = {
   undetermined: {
     title: 'Want a reminder on dose day?',
     message: 'Reminders are set on this phone, and don’t name your medication unless you ask.',
-    action: 'Turn on reminders',
+    action: 'Remind me',
   },
   decline: 'No reminders',
   declined: 'Reminders paused',

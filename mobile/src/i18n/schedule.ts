@@ -1,11 +1,10 @@
 import type { Profile } from '@/core/records/profile';
 
+import { medicationText } from './medication';
 import { capitalizeText } from './names';
 import { pluralize } from './plural';
 
-function describeInterval(intervalDays: number): string {
-  return intervalDays === 1 ? 'Every day' : `Every ${intervalDays} days`;
-}
+const { describeInterval } = medicationText;
 
 const modeNames: Record<Profile['scheduleMode'], string> = {
   history: 'Follow my history',
@@ -54,7 +53,6 @@ export const scheduleText = {
     skipped: (date: string) => `You skipped ${date}`,
   },
   title: 'Schedule and reminders',
-  describeInterval,
   change: 'Change schedule',
   modeNames,
   modeDescriptions,
@@ -64,10 +62,11 @@ export const scheduleText = {
   },
   edit: {
     title: 'Schedule',
-    interval: 'Interval',
-    historyInterval: 'Usual interval',
-    historyHint:
-      'Used until you have 3 doses logged. Changing it restarts the history at your last dose.',
+    intervalHints: {
+      history:
+        'Used until you have 3 doses logged. Changing it restarts the history at your last dose.',
+      fixed_interval: 'A late or early dose moves the following ones with it.',
+    },
     weekdays: 'Dose days',
     labelDiffers: (name: string, frequencyDays: number) =>
       `The ${name} label’s schedule is once a ${frequencyDays === 1 ? 'day' : 'week'}. Follow a different one only with your provider.`,

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { remindersText } from '@/i18n/reminders';
 
@@ -30,8 +31,9 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Idempotent on Android; does nothing on iOS. */
+/** Idempotent. */
 async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: remindersText.channelName,
     importance: Notifications.AndroidImportance.HIGH,

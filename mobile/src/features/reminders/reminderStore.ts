@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotificationPermission } from '@/services/notifier';
 
-export interface ReminderState {
+interface ReminderState {
   /** Null until the first reschedule reads it. */
   permission: NotificationPermission | null;
   /** Whether the last reschedule failed. */

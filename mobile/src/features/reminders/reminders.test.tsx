@@ -114,7 +114,7 @@ describe('the permission', () => {
   it('can be requested from Today when not yet asked', async () => {
     const { notifier } = await renderWithPermission('undetermined');
 
-    await press('Turn on reminders');
+    await press('Remind me');
 
     expect(listReminderTimes(notifier)[0]).toBe('2027-01-14 09:00');
   });

@@ -6,7 +6,7 @@ import { getDoseStatus, type DoseStatus, type Schedule } from '@/core/schedule';
 import { AppText, Caption } from '@/design/AppText';
 import { Column, Row } from '@/design/layout';
 import { doseStyles } from '@/design/recordStyles';
-import type { AccentName } from '@/design/theme';
+import { BRAND_AMBER, type Theme } from '@/design/theme';
 import { useTheme } from '@/design/useTheme';
 import { commonText } from '@/i18n/common';
 import { doseNouns } from '@/i18n/names';
@@ -21,12 +21,10 @@ import { MedicationLine } from './MedicationLine';
 const text = scheduleText.card;
 const NARROW_SCREEN_WIDTH = 360;
 
-const STATUS_ACCENTS: Record<DoseStatus, AccentName> = {
-  upcoming: 'blue',
-  due_today: 'blue',
-  taken_today: 'green',
-  overdue: 'amber',
-};
+function getStatusColor({ colors, accents }: Theme, status: DoseStatus): string {
+  if (status === 'overdue') return BRAND_AMBER;
+  return status === 'taken_today' ? accents.green.color : colors.primary;
+}
 
 interface StatusProps {
   schedule: Schedule;
@@ -35,7 +33,7 @@ interface StatusProps {
 }
 
 function RingContent({ schedule, status, daysUntilDue }: StatusProps) {
-  const { color } = useTheme().accents[STATUS_ACCENTS[status]];
+  const color = getStatusColor(useTheme(), status);
   if (status === 'due_today' || status === 'taken_today') {
     const StatusIcon = status === 'due_today' ? doseStyles[schedule.medication.form].icon : Check;
     return (
@@ -53,7 +51,10 @@ function RingContent({ schedule, status, daysUntilDue }: StatusProps) {
       <AppText variant="display" maxFontSizeMultiplier={1.1} style={dayCount < 100 && styles.count}>
         {dayCount}
       </AppText>
-      <Caption maxFontSizeMultiplier={1.1} style={styles.unit}>
+      <Caption
+        maxFontSizeMultiplier={1.1}
+        style={[styles.unit, status === 'overdue' && styles.longUnit]}
+      >
         {status === 'overdue' ? text.daysLate(dayCount) : text.days(dayCount)}
       </Caption>
     </>
@@ -74,6 +75,7 @@ function getDateStyle(date: IsoDate, today: IsoDate) {
 /** The ring, the next date, the medication and the basis of the prediction. */
 export function Countdown({ schedule }: { schedule: Schedule }) {
   const context = useAppContext();
+  const theme = useTheme();
   const today = useToday();
   const { areRemindersPaused } = useProfile();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
@@ -88,7 +90,7 @@ export function Countdown({ schedule }: { schedule: Schedule }) {
     <Row gap={isNarrow ? 'gap' : 'md'}>
       <CountdownRing
         size={isNarrow ? 92 : 108}
-        accent={STATUS_ACCENTS[status]}
+        color={getStatusColor(theme, status)}
         dayCount={dayCount}
         elapsedDayCount={status === 'upcoming' ? dayCount - statusProps.daysUntilDue : dayCount}
       >
@@ -117,5 +119,6 @@ export function Countdown({ schedule }: { schedule: Schedule }) {
 
 const styles = StyleSheet.create({
   count: { fontSize: 34, lineHeight: 40 },
+  longUnit: { fontSize: 11 },
   unit: { marginTop: -4, marginBottom: 4 },
 });

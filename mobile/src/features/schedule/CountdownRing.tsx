@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { ProgressRing } from '@/design/ProgressRing';
-import type { AccentName } from '@/design/theme';
 import { useTheme } from '@/design/useTheme';
 
-/** Longer intervals draw one continuous arc. */
+/** In a longer interval, each segment stands for more than one day. */
 const MAX_SEGMENT_COUNT = 14;
 const SEGMENT_SPACING = 3;
 
@@ -14,7 +12,8 @@ interface CountdownRingProps {
   dayCount: number;
   elapsedDayCount: number;
   size: number;
-  accent: AccentName;
+  /** The color of the elapsed segments. */
+  color: string;
   children: ReactNode;
 }
 
@@ -23,45 +22,36 @@ export function CountdownRing({
   dayCount,
   elapsedDayCount,
   size,
-  accent,
+  color,
   children,
 }: CountdownRingProps) {
-  const { colors, accents } = useTheme();
-  if (dayCount < 2 || dayCount > MAX_SEGMENT_COUNT) {
-    const fraction = elapsedDayCount / Math.max(dayCount, 1);
-    return (
-      <ProgressRing fraction={fraction} size={size} accent={accent}>
-        {children}
-      </ProgressRing>
-    );
-  }
-
-  const { color, tint } =
-    accent === 'blue' ? { color: colors.primary, tint: colors.primaryTint } : accents[accent];
+  const { colors } = useTheme();
+  const segmentCount = Math.min(dayCount, MAX_SEGMENT_COUNT);
+  const filledCount = Math.floor((segmentCount * elapsedDayCount) / dayCount);
   const strokeWidth = size * 0.085;
   const center = size / 2;
   const ringRadius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * ringRadius;
   // Each round cap adds half the stroke width to its end of the dash.
-  const gapLength = strokeWidth + SEGMENT_SPACING;
-  const dashLength = circumference / dayCount - gapLength;
+  const gapLength = segmentCount === 1 ? 0 : strokeWidth + SEGMENT_SPACING;
+  const dashLength = circumference / segmentCount - gapLength;
   const startDegrees = -90 + (180 * gapLength) / circumference;
 
   return (
     <View style={[styles.center, { width: size, height: size }]}>
       <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
-        {Array.from({ length: dayCount }, (_, index) => (
+        {Array.from({ length: segmentCount }, (_, index) => (
           <Circle
             key={index}
             cx={center}
             cy={center}
             r={ringRadius}
             fill="none"
-            stroke={index < elapsedDayCount ? color : tint}
+            stroke={index < filledCount ? color : colors.primaryTint}
             strokeWidth={strokeWidth}
             strokeLinecap="round"
             strokeDasharray={`${dashLength} ${circumference}`}
-            transform={`rotate(${startDegrees + (360 * index) / dayCount} ${center} ${center})`}
+            transform={`rotate(${startDegrees + (360 * index) / segmentCount} ${center} ${center})`}
           />
         ))}
       </Svg>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { findCatalogMedication } from '@/core/catalog/catalog';
 import { matchesFrequency } from '@/core/missedDose';
-import { MAX_INTERVAL_DAYS, SCHEDULE_MODES } from '@/core/records/profile';
+import { SCHEDULE_MODES } from '@/core/records/profile';
 import type { Recurrence } from '@/core/schedule';
 import { createWeekdayRule, getShortestWeekdayGap } from '@/core/weekdaySchedule';
 import { AppText, Caption } from '@/design/AppText';
@@ -13,7 +13,6 @@ import { Card } from '@/design/Card';
 import { Chip } from '@/design/Chip';
 import { Column, Row } from '@/design/layout';
 import { ListCard } from '@/design/List';
-import { Stepper } from '@/design/Stepper';
 import { FieldError } from '@/design/TextField';
 import { spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
@@ -22,6 +21,7 @@ import { scheduleText } from '@/i18n/schedule';
 
 import { FormScreen } from '../forms/FormScreen';
 import { useForm, type Form } from '../forms/useForm';
+import { IntervalCard } from '../medication/IntervalCard';
 import { useAppContext } from '../runtime/useAppContext';
 import { useProfile } from '../runtime/useProfile';
 import { formatWeekday, listWeekdays } from './describeSchedule';
@@ -60,25 +60,6 @@ function ModeField({ form }: FieldProps) {
         })}
       </ListCard>
     </Column>
-  );
-}
-
-function IntervalField({ form }: FieldProps) {
-  const { scheduleMode, intervalDays } = form.values;
-  const label = scheduleMode === 'history' ? text.historyInterval : text.interval;
-  return (
-    <Card>
-      <AppText variant="bodyStrong">{label}</AppText>
-      <Stepper
-        label={label}
-        value={intervalDays}
-        valueText={scheduleText.describeInterval(intervalDays)}
-        min={1}
-        max={MAX_INTERVAL_DAYS}
-        onChange={(value) => form.updateValues({ intervalDays: value })}
-      />
-      {scheduleMode === 'history' && <Caption>{text.historyHint}</Caption>}
-    </Card>
   );
 }
 
@@ -156,7 +137,11 @@ export function SchedulePatternScreen() {
       {form.values.scheduleMode === 'weekdays' ? (
         <WeekdaysField form={form} />
       ) : (
-        <IntervalField form={form} />
+        <IntervalCard
+          intervalDays={form.values.intervalDays}
+          hint={text.intervalHints[form.values.scheduleMode]}
+          onChange={(days) => form.updateValues({ intervalDays: days })}
+        />
       )}
       <LabelNotice pattern={form.values} />
     </FormScreen>

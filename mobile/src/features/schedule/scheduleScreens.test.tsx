@@ -66,7 +66,7 @@ describe('the schedule', () => {
     await renderSchedule(TEN_DAY_HISTORY);
 
     await press(/Change schedule/);
-    await press('Increase usual interval');
+    await press('Increase days between doses');
     await press('Save');
 
     expect(screen.getByText('Every 8 days, from your settings')).toBeOnTheScreen();
