@@ -47,7 +47,6 @@ export const shotsText = {
     clear: 'Clear',
     clearLabel: 'Clear pain rating',
     describe: (pain: number) => `${pain} · ${getPainName(pain)}`,
-    summary: (pain: number) => `Pain ${pain}`,
   },
   pause: {
     title: 'It has been a while',
@@ -72,24 +71,4 @@ export const shotsText = {
     emptyTitle: 'Nothing logged yet',
     emptyMessage: 'Each dose you log is listed here, where you can edit or delete it.',
   },
-};
-
-export const medicationText = {
-  label: 'Medication',
-  change: 'Change medication',
-  choose: 'Choose your medication',
-  other: 'Other',
-  otherDetail: 'Any medication that isn’t listed',
-  name: 'Medication name',
-  form: 'How you take it',
-  forms: { injection: 'Injection', oral: 'Pill' },
-  describe: (frequencyDays: number, form: MedicationForm, ingredient: string) =>
-    `${frequencyDays === 1 ? 'Daily' : 'Weekly'} ${doseNouns[form]} · ${ingredient}`,
-  dose: 'Dose',
-  doseInMg: 'Dose in mg',
-  otherDose: 'Other dose',
-  doseHint: 'In milligrams, as on your prescription. Not syringe units.',
-  doseRequired: 'Choose or enter your dose.',
-  interval: 'Days between doses',
-  describeInterval: (dayCount: number) => (dayCount === 1 ? 'Every day' : `Every ${dayCount} days`),
 };

@@ -14,16 +14,16 @@ export function ShotRow({ shot, showsDate = false }: { shot: Shot; showsDate?: b
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
   const name = getMedicationName(shot);
-  const details = [
-    showsDate && name,
-    formatTime(shot.takenAt, shot.utcOffsetMinutes),
-    shot.site !== 'none' && siteNames[shot.site],
-  ];
+  const time = formatTime(shot.takenAt, shot.utcOffsetMinutes);
+  const siteParts = shot.site === 'none' ? [] : [siteNames[shot.site]];
+  const subtitle = showsDate
+    ? [`${name} · ${time}`, ...siteParts].join('\n')
+    : [time, ...siteParts].join(' · ');
   return (
     <ListRow
       {...doseStyles[shot.form]}
       title={showsDate ? formatRelativeDate(shot.localDate, today) : name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       value={<DoseBadge medicationId={shot.medicationId} doseMg={shot.doseMg} />}
       onPress={() => router.push({ pathname: '/log/shot', params: { id: shot.id } })}
     />

@@ -1,0 +1,1 @@
+export { ShotFormScreen as default } from '@/features/shots/ShotFormScreen';

@@ -1,0 +1,1 @@
+export { ShotHistoryScreen as default } from '@/features/shots/ShotHistoryScreen';
