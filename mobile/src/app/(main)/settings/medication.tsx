@@ -1,0 +1,1 @@
+export { MedicationSettingsScreen as default } from '@/features/settings/MedicationSettingsScreen';

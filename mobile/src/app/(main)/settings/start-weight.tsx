@@ -1,0 +1,1 @@
+export { StartWeightScreen as default } from '@/features/settings/StartWeightScreen';

@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+
+import { findProfile } from '@/db/profileRepository';
+import { buildMetric, buildShot } from '@dev/testing/records';
+import { renderApp, restartApp } from '@dev/testing/renderApp';
+import type { TestOptions } from '@dev/testing/testContext';
+import { GERMAN_LOCALE } from '@dev/testing/testServices';
+import { enterText, press } from '@dev/testing/userActions';
+
+async function startOnboarding(options: TestOptions = {}) {
+  const app = await renderApp({
+    profile: null,
+    configure: ({ notifier }) => (notifier.permission = 'undetermined'),
+    ...options,
+  });
+  await press('Get started');
+  return app;
+}
+
+async function chooseRegimen(medicationName: string, dose: string): Promise<void> {
+  await press(medicationName, 'radio');
+  await press(dose, 'radio');
+  await press('Continue');
+}
+
+it('takes a new user to a first shot whose reminder survives a restart', async () => {
+  const app = await startOnboarding();
+  await chooseRegimen('Zepbound', '2.5 mg');
+  await press('Continue');
+  await press('Turn on reminders');
+  await press('Log shot');
+  await press('Save shot');
+
+  await restartApp(app);
+
+  expect(screen.getByText('Mon, Jan 18')).toBeOnTheScreen();
+  expect(app.notifier.scheduled[0]?.date).toEqual(new Date('2027-01-18T09:00'));
+});
+
+it('stores a daily pill and a start weight with a decimal comma', async () => {
+  const app = await startOnboarding({ locale: GERMAN_LOCALE });
+
+  await chooseRegimen('Rybelsus', '3 mg');
+  await enterText('Start weight (optional)', '92,5');
+  await press('Continue');
+  await press('Turn on reminders');
+
+  expect(await app.database.read(findProfile)).toMatchObject({
+    medication: { medicationId: 'rybelsus', form: 'oral' },
+    intervalDays: 1,
+    weightUnit: 'kg',
+    startWeightKg: 92.5,
+  });
+});
+
+it('stores a medication outside the catalog', async () => {
+  const app = await startOnboarding();
+
+  await press('Other', 'radio');
+  await enterText('Medication name', 'Retatrutide');
+  await enterText('Dose', '1.5');
+  await press('Decrease days between doses');
+  await press('Continue');
+  await press('Continue');
+  await press('Turn on reminders');
+
+  expect(await app.database.read(findProfile)).toMatchObject({
+    medication: { medicationId: 'other', customName: 'Retatrutide' },
+    doseMg: 1.5,
+    intervalDays: 6,
+  });
+});
+
+it('skips the medication and dose for someone who has not started', async () => {
+  const app = await startOnboarding();
+
+  await press('I haven’t started yet');
+  await press('Continue');
+  await press('Not now');
+
+  expect(app.getPathname()).toBe('/');
+  expect(await app.database.read(findProfile)).toMatchObject({ medication: null, doseMg: null });
+});
+
+it('preselects no dose', async () => {
+  await startOnboarding();
+
+  await press('Wegovy', 'radio');
+  await press('Continue');
+
+  expect(screen.getByText('Choose or enter your dose.')).toBeOnTheScreen();
+});
+
+it('states the weight range in the chosen unit', async () => {
+  await startOnboarding();
+  await chooseRegimen('Zepbound', '2.5 mg');
+
+  await enterText('Start weight (optional)', '5');
+  await press('Continue');
+
+  expect(screen.getByText('Enter a weight between 44.1 lb and 881.8 lb.')).toBeOnTheScreen();
+});
+
+it('prefills the dose and start weight from imported records', async () => {
+  const app = await startOnboarding({
+    shots: [buildShot('2027-01-04', { medicationId: 'wegovy', doseMg: 1.7 })],
+    metrics: [buildMetric('weight', 99.79, '2026-10-01'), buildMetric('weight', 92, '2027-01-04')],
+  });
+
+  await press('Wegovy', 'radio');
+  await press('Continue');
+  await press('Continue');
+  await press('Not now');
+
+  expect(await app.database.read(findProfile)).toMatchObject({ doseMg: 1.7, startWeightKg: 99.79 });
+});
