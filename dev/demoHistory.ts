@@ -4,6 +4,7 @@ import type { MetricEntry, MetricType } from '@/core/records/metric';
 import { DEFAULT_PROFILE, type Profile } from '@/core/records/profile';
 import { INJECTION_SITES, type Shot } from '@/core/records/shot';
 import type { SideEffect } from '@/core/records/sideEffect';
+import type { Supply } from '@/core/records/supply';
 import { toStoredValue } from '@/core/units';
 
 import type { History } from './insertHistory';
@@ -91,6 +92,20 @@ function buildSideEffects(shot: Shot, random: () => number): SideEffect[] {
   );
 }
 
+function buildSupply(firstShot: Shot): Supply {
+  return {
+    id: 'demo-supply',
+    ...MEDICATION,
+    container: 'single_dose',
+    doseCount: 8,
+    countedFrom: firstShot.takenAt,
+    openedOn: null,
+    expiresOn: addDays(firstShot.localDate, 365),
+    refillLeadDays: 7,
+    createdAt: firstShot.takenAt,
+  };
+}
+
 function buildMetrics(dayIndex: number, date: IsoDate, isToday: boolean, random: () => number) {
   const weightKg =
     START_WEIGHT_KG - 22.5 * (1 - Math.exp(-dayIndex / 165)) + (random() - 0.5) * 0.5;
@@ -98,7 +113,7 @@ function buildMetrics(dayIndex: number, date: IsoDate, isToday: boolean, random:
     ? DAILY_ENTRIES.slice(0, TODAY_ENTRY_COUNT)
     : DAILY_ENTRIES.map(([type, value]): [MetricType, number] => [
         type,
-        Math.round(value * (0.7 + random() * 0.5)),
+        type === 'water' ? value : Math.round((value * (0.75 + random() * 0.45)) / 5) * 5,
       ]);
   const morningEpochMs = toLocalInstant(date, '07:00').getTime();
   return [['weight', weightKg] as const, ...otherEntries].map(
@@ -137,6 +152,7 @@ export function buildDemoHistory(today: IsoDate, shotCount: number) {
     profile,
     goal: shotCount === 0 ? undefined : goal,
     shots,
+    supplies: shots.slice(-3, -2).map(buildSupply),
     sideEffects: shots.flatMap((shot) => buildSideEffects(shot, random)),
     metrics: Array.from({ length: dayCount }, (_, dayIndex) =>
       buildMetrics(dayIndex, addDays(firstDate, dayIndex), dayIndex === dayCount - 1, random),

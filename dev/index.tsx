@@ -9,6 +9,8 @@ import { createPhoneServices } from '@/services/createPhoneServices';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createFakeBilling } from './fakeBilling';
+import { DevMenu } from './menu/DevMenu';
+import { recordScheduledNotifications } from './recordScheduledNotifications';
 
 const SERVER_PORT = 8080;
 
@@ -28,13 +30,23 @@ function createDevServices() {
   }
   const bundleUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
   const phoneServices = createPhoneServices(getApiBaseUrl(bundleUrl.hostname));
-  return { ...phoneServices, billing: createFakeBilling(phoneServices.clock) };
+  return {
+    ...phoneServices,
+    billing: createFakeBilling(phoneServices.clock),
+    notifier: recordScheduledNotifications(phoneServices.notifier),
+  };
 }
 
 const services = createDevServices();
 
 function DevApp() {
-  return <Root services={services} />;
+  // A browser test sets launch options, and its screenshots leave the menu out.
+  const hasMenu = globalThis.pennantLaunchOptions === undefined;
+  return (
+    <Root services={services}>
+      {hasMenu && <DevMenu billing={services.billing} notifier={services.notifier} />}
+    </Root>
+  );
 }
 
 registerRootComponent(DevApp);

@@ -4,6 +4,8 @@ import type { Photo } from '@/core/records/photo';
 import type { Profile } from '@/core/records/profile';
 import type { Shot } from '@/core/records/shot';
 import type { SideEffect } from '@/core/records/sideEffect';
+import type { SkippedDose } from '@/core/records/skippedDose';
+import type { Supply } from '@/core/records/supply';
 import type { Db } from '@/db/database';
 import { upsertGoal } from '@/db/goalRepository';
 import { insertRows } from '@/db/insertRows';
@@ -12,6 +14,8 @@ import { metricTable } from '@/db/schema/metrics';
 import { photoTable } from '@/db/schema/photos';
 import { shotTable } from '@/db/schema/shots';
 import { sideEffectTable } from '@/db/schema/sideEffects';
+import { skippedDoseTable } from '@/db/schema/skippedDoses';
+import { supplyTable } from '@/db/schema/supplies';
 
 export interface History {
   profile?: Profile | null;
@@ -20,6 +24,8 @@ export interface History {
   metrics?: MetricEntry[];
   sideEffects?: SideEffect[];
   photos?: Photo[];
+  skippedDoses?: SkippedDose[];
+  supplies?: Supply[];
 }
 
 export async function insertHistory(db: Db, history: History): Promise<void> {
@@ -29,4 +35,6 @@ export async function insertHistory(db: Db, history: History): Promise<void> {
   await insertRows(db, metricTable, history.metrics ?? []);
   await insertRows(db, sideEffectTable, history.sideEffects ?? []);
   await insertRows(db, photoTable, history.photos ?? []);
+  await insertRows(db, skippedDoseTable, history.skippedDoses ?? []);
+  await insertRows(db, supplyTable, history.supplies ?? []);
 }

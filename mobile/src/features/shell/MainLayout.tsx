@@ -1,6 +1,11 @@
 import { Stack } from 'expo-router';
 
+import { useReminderLifecycle } from '@/features/reminders/useReminderLifecycle';
+
 import { useStackOptions } from './useStackOptions';
+
+/** The back swipe is off because it would compete with the slider and the ruler. */
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 function isModalRoute(routeName: string): boolean {
   return routeName.startsWith('log/') || routeName === 'paywall';
@@ -12,11 +17,12 @@ function isModalRoute(routeName: string): boolean {
  */
 export function MainLayout() {
   const stackOptions = useStackOptions();
+  useReminderLifecycle();
   return (
     <Stack
       screenOptions={({ route }) => ({
         ...stackOptions,
-        animation: isModalRoute(route.name) ? 'slide_from_bottom' : 'default',
+        ...(isModalRoute(route.name) && MODAL_OPTIONS),
       })}
     >
       <Stack.Screen name="(tabs)" />

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { DialogHost } from '@/design/DialogHost';
 import { ToastHost } from '@/design/ToastHost';
+import { AppLockGate } from '@/features/appLock/AppLockGate';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useForeground } from '@/features/runtime/useForeground';
 import { useHasProfile } from '@/features/runtime/useProfile';
@@ -29,7 +30,7 @@ export function RootLayout() {
   const { dialogStore, toastStore } = useAppContext();
   const hasProfile = useHasProfile();
   return (
-    <>
+    <AppLockGate>
       <AppLifecycle />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Protected guard={hasProfile}>
@@ -41,7 +42,7 @@ export function RootLayout() {
       </Stack>
       <ToastHost store={toastStore} />
       <DialogHost store={dialogStore} />
-    </>
+    </AppLockGate>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@dev/testing/renderApp';
 import { press, setAppState } from '@dev/testing/userActions';
@@ -10,7 +10,7 @@ it('opens on Today for a user with a profile', async () => {
 });
 
 it('sends a deep link to onboarding on a fresh install', async () => {
-  const app = await renderApp({ profile: null, url: '/' });
+  const app = await renderApp({ profile: null, url: '/log/shot' });
 
   expect(app.getPathname()).toBe('/onboarding');
 });
@@ -29,7 +29,24 @@ it('offers each kind of entry behind the add button', async () => {
 
   await press('Add an entry');
 
-  for (const name of ['Shot', 'Weight', 'Side effect', 'Photo', 'Water']) {
+  for (const name of ['Shot', 'Weight', 'Side effect', 'Photo', 'Fiber']) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
+});
+
+it('updates the date at midnight', async () => {
+  const app = await renderApp({ now: '2027-01-11T23:59' });
+
+  app.clock.setNow(new Date('2027-01-12T00:00'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('Tuesday, January 12')).toBeOnTheScreen();
+});
+
+it('leads back to Today from an unknown link', async () => {
+  const app = await renderApp({ url: '/unknown' });
+
+  await press('Go to Today');
+
+  expect(app.getPathname()).toBe('/');
 });
