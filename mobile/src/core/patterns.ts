@@ -4,7 +4,7 @@ import { INJECTION_SITES, type InjectionSite, type Shot } from './records/shot';
 import type { SideEffect } from './records/sideEffect';
 
 export const MIN_PATTERN_SHOTS = 4;
-export const MAX_PATTERN_SHOTS = 12;
+const MAX_PATTERN_SHOTS = 12;
 export const MIN_PATTERN_ENTRIES = 3;
 export const MIN_PATTERN_SITES = 2;
 

@@ -23,7 +23,7 @@ const MAX_BAR_WIDTH = 32;
 const BAR_WIDTH_RATIO = 0.62;
 const MUTED_OPACITY = 0.35;
 
-export interface Bar {
+interface Bar {
   /** Null when there is no data, as opposed to a value of 0. */
   value: number | null;
   /** Omit it on some bars when they are too narrow for one each. */

@@ -4,7 +4,7 @@ import { fromStoredValue, getDisplayUnit, type UnitPreferences } from '@/core/un
 import { createWeightInput, type WeightInput } from '@/features/forms/weightInput';
 import type { Formatter } from '@/i18n/formatter';
 
-export interface TargetInput {
+interface TargetInput {
   text: string;
   /** NaN when `text` is unreadable. Until edited, it is the stored value, unrounded. */
   storedValue: number;

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/design/IconButton';
@@ -19,6 +20,8 @@ import { TimelineIllustration, TrendIllustration } from './illustrations';
 import { LockedPreview } from './LockedPreview';
 
 const SECTIONS = ['week', 'results', 'journey', 'photos'] as const;
+type Section = (typeof SECTIONS)[number];
+
 const SECTION_OPTIONS = SECTIONS.map((value) => ({ value, label: progressText.sections[value] }));
 
 const GATED_SECTIONS = {
@@ -42,9 +45,17 @@ function GatedSection({ feature }: { feature: keyof typeof GATED_SECTIONS }) {
   );
 }
 
-export function ProgressScreen() {
+/** Reads the route's section. A tab press clears the parameter, so the last value is kept. */
+function useSection(): Section {
   const params = useLocalSearchParams<{ section?: string }>();
-  const section = SECTIONS.find((candidate) => candidate === params.section) ?? 'week';
+  const [lastSection, setLastSection] = useState<Section>('week');
+  const section = SECTIONS.find((candidate) => candidate === params.section) ?? lastSection;
+  if (section !== lastSection) setLastSection(section);
+  return section;
+}
+
+export function ProgressScreen() {
+  const section = useSection();
   const actions = (
     <>
       <IconButton icon={Flag} label={progressText.goals} onPress={() => router.push('/goals')} />

@@ -24,7 +24,7 @@ import { listNewestShots } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
 import { findStartWeightKg, listWeights } from '@/db/weightRepository';
 
-export const SEVERITY_WEEK_COUNT = 12;
+const SEVERITY_WEEK_COUNT = 12;
 export const AVERAGE_DAY_COUNT = 30;
 const PAIN_SHOT_COUNT = 52;
 
