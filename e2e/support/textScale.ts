@@ -22,7 +22,9 @@ export async function setTextScale(page: Page, scale: number): Promise<void> {
 
     document.getElementById('text-scale')?.remove();
     if (textScale === 1) return;
-    const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea');
+    const elements = document.querySelectorAll<HTMLElement>(
+      '[dir="auto"], [dir="auto"] span, input, textarea',
+    );
     const rules = [...elements].map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const factor = Math.min(textScale, findMaxScale(element));

@@ -65,6 +65,7 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
     <View style={styles.row}>
       <RowContent {...contentProps} />
       <Switch
+        accessible
         aria-label={contentProps.title}
         value={isOn}
         onValueChange={onChange}
@@ -109,6 +110,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   content: { rowGap: 2 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: '45%' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 80, minWidth: '45%' },
   chevron: { marginLeft: -spacing.xs },
 });

@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** The label is still spoken. */
   isLabelHidden?: boolean;
+  /** For the one value that a screen is about. */
+  isLarge?: boolean;
   unit?: string;
   hint?: string;
   error?: string;
@@ -27,6 +29,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden = false,
+  isLarge = false,
   unit,
   hint,
   error,
@@ -48,11 +51,16 @@ export function TextField({
           aria-label={label}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.mutedText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={isLarge ? 1.3 : 2}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isLarge && styles.large,
+            { color: colors.text },
+          ]}
         />
         {unit ? (
           <AppText tone="mutedText" style={styles.unit}>
@@ -89,5 +97,6 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     fontSize: 16,
   },
+  large: { fontFamily: fontFamilies.bold, fontSize: 32, paddingVertical: 6 },
   unit: { flexShrink: 0 },
 });

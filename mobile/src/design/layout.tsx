@@ -13,7 +13,9 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, align, justify, fill, style, ...viewProps }: StackProps) {
   const stackStyle = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
-  return <View {...viewProps} style={[stackStyle, fill && styles.fill, style]} />;
+  return (
+    <View {...viewProps} style={StyleSheet.flatten([stackStyle, fill && styles.fill, style])} />
+  );
 }
 
 /** Set `wrap` wherever large text could overflow the row. */

@@ -15,6 +15,7 @@ interface WeightFieldProps {
   hint?: string;
   error?: string;
   autoFocus?: boolean;
+  isLarge?: boolean;
 }
 
 /** One number field, or two for stone and pounds. */
@@ -32,7 +33,7 @@ export function WeightField({ unit, value, onChange, ...fieldProps }: WeightFiel
   };
   if (unit !== 'st') return <NumberField {...fieldProps} {...mainProps} />;
 
-  const { label, hint, error, autoFocus } = fieldProps;
+  const { label, hint, error, autoFocus, isLarge } = fieldProps;
   return (
     <Column style={{ gap: 6 }}>
       <Caption aria-hidden>{label}</Caption>
@@ -42,6 +43,7 @@ export function WeightField({ unit, value, onChange, ...fieldProps }: WeightFiel
             {...mainProps}
             label={`${label}, ${commonText.stone}`}
             isLabelHidden
+            isLarge={isLarge}
             autoFocus={autoFocus}
           />
         </Column>
@@ -49,6 +51,7 @@ export function WeightField({ unit, value, onChange, ...fieldProps }: WeightFiel
           <NumberField
             label={`${label}, ${commonText.pounds}`}
             isLabelHidden
+            isLarge={isLarge}
             unit="lb"
             value={value.poundsText}
             onChangeText={(poundsText) => changeText({ poundsText })}
