@@ -76,8 +76,11 @@ describe('buildLevelCurve', () => {
   const curve = buildLevelCurve('semaglutide', buildWeeklyDoses(3), window);
 
   it('joins the history and the forecast at the current instant', () => {
-    expect(curve.current.epochMs).toBe(window.nowEpochMs);
-    expect([curve.history.at(-1), curve.forecast[0]]).toEqual([curve.current, curve.current]);
+    expect(curve.currentSample.epochMs).toBe(window.nowEpochMs);
+    expect([curve.history.at(-1), curve.forecast[0]]).toEqual([
+      curve.currentSample,
+      curve.currentSample,
+    ]);
   });
 
   it('samples the trough at each dose', () => {

@@ -105,10 +105,10 @@ export interface LevelWindow {
   toEpochMs: number;
 }
 
-/** Both series contain `current`, so that their lines join. */
+/** Both series contain `currentSample`, so that their lines join. */
 export interface LevelCurve {
   history: LevelSample[];
-  current: LevelSample;
+  currentSample: LevelSample;
   forecast: LevelSample[];
 }
 
@@ -135,7 +135,7 @@ export function buildLevelCurve(
   const currentIndex = instants.indexOf(nowEpochMs);
   return {
     history: samples.slice(0, currentIndex + 1),
-    current: samples[currentIndex] ?? { epochMs: nowEpochMs, levelMg: 0 },
+    currentSample: samples[currentIndex] ?? { epochMs: nowEpochMs, levelMg: 0 },
     forecast: samples.slice(currentIndex),
   };
 }

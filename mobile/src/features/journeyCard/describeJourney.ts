@@ -1,6 +1,7 @@
-import { countDaysBetween, DAYS_PER_WEEK, type IsoDate } from '@/core/dates';
+import type { IsoDate } from '@/core/dates';
 import { getMedicationName, isSameMedication } from '@/core/records/medication';
 import type { Profile } from '@/core/records/profile';
+import { getTreatmentWeek } from '@/core/treatmentWeek';
 import type { Formatter } from '@/i18n/formatter';
 import { journeyCardText as text } from '@/i18n/journeyCard';
 import { capitalizeText } from '@/i18n/names';
@@ -32,8 +33,7 @@ function getHeadline(journey: Journey, profile: Profile, formatter: Formatter, t
   const { weightChange, firstShot } = journey;
   if (weightChange) return formatter.formatWeightChange(weightChange.changeKg, profile.weightUnit);
   if (!firstShot) return text.firstDay;
-  const dayCount = Math.max(0, countDaysBetween(firstShot.localDate, today));
-  return text.weekNumber(Math.floor(dayCount / DAYS_PER_WEEK) + 1);
+  return text.weekNumber(getTreatmentWeek(firstShot.localDate, today));
 }
 
 const MIN_STAT_COUNT = 3;

@@ -27,7 +27,7 @@ function IngredientLevelCard({ ingredient }: { ingredient: Ingredient }) {
     <QueryView query={useLevelQuery(ingredient, span)} loadingHeight={0}>
       {(level) => {
         if (!level) return null;
-        const amount = formatLevel(formatter, level.curve.current.levelMg);
+        const amount = formatLevel(formatter, level.curve.currentSample.levelMg);
         return (
           <TouchableCard
             aria-label={`${levelText.title}, ${amount}`}

@@ -27,7 +27,8 @@ const COMPACT_TICK_STEP_COUNTS = [-2, -1, 0, 1];
 function useChartSeries(curve: LevelCurve) {
   const color = useTheme().colors.primary;
   return useMemo(() => {
-    const offsetMs = getLocalPosition(new Date(curve.current.epochMs)).utcOffsetMinutes * MINUTE_MS;
+    const offsetMs =
+      getLocalPosition(new Date(curve.currentSample.epochMs)).utcOffsetMinutes * MINUTE_MS;
     const toPoint = ({ epochMs, levelMg }: LevelSample): ChartPoint => ({
       x: (epochMs + offsetMs) / DAY_MS,
       y: levelMg,
@@ -37,7 +38,7 @@ function useChartSeries(curve: LevelCurve) {
         { points: curve.history.map(toPoint), color, isFilled: true },
         { points: curve.forecast.map(toPoint), color, isDashed: true },
       ],
-      marker: toPoint(curve.current),
+      marker: toPoint(curve.currentSample),
       toInstant: ({ x }: ChartPoint) => new Date(Math.round(x * DAY_MS) - offsetMs),
     };
   }, [curve, color]);
@@ -49,7 +50,7 @@ function useSharedProps(curve: LevelCurve) {
   return {
     startsAtZero: true,
     summary: levelText.summary(
-      formatLevel(formatter, curve.current.levelMg),
+      formatLevel(formatter, curve.currentSample.levelMg),
       formatLevel(formatter, highestLevelMg),
     ),
     formatTick: ({ date, style }: TimeTick) => formatter.formatDate(date, style),

@@ -77,7 +77,7 @@ function CurrentLevel({ level, ingredient }: { level: Level; ingredient: Ingredi
     <Column accessible>
       <Row wrap justify="space-between">
         <AppText variant="figure">
-          {formatLevel(useFormatter(), level.curve.current.levelMg)}
+          {formatLevel(useFormatter(), level.curve.currentSample.levelMg)}
         </AppText>
         <Badge label={levelText.estimateBadge} accent="blue" />
       </Row>

@@ -23,7 +23,7 @@ async function loadTirzepatideLevel(shots: Shot[]) {
 async function findForecastPeakRatio(shots: Shot[]): Promise<number> {
   const level = await loadTirzepatideLevel(shots);
   const levels = level?.curve.forecast.map(({ levelMg }) => levelMg) ?? [];
-  return Math.max(...levels) / (level?.curve.current.levelMg ?? NaN);
+  return Math.max(...levels) / (level?.curve.currentSample.levelMg ?? NaN);
 }
 
 describe('loadLevel', () => {
@@ -34,13 +34,13 @@ describe('loadLevel', () => {
   it('never adds a different ingredient', async () => {
     const shots = [buildShot('2027-01-03', { medicationId: 'wegovy' }), buildShot('2027-01-10')];
     const level = await loadTirzepatideLevel(shots);
-    expect(level?.curve.current.levelMg).toBeCloseTo(1.74, 2);
+    expect(level?.curve.currentSample.levelMg).toBeCloseTo(1.74, 2);
     expect(level?.hasExcludedDoses).toBe(true);
   });
 
   it('adds another brand of the same ingredient', async () => {
     const shots = [buildShot('2027-01-10', buildMedication('mounjaro')), buildShot('2027-01-10')];
-    expect((await loadTirzepatideLevel(shots))?.curve.current.levelMg).toBeCloseTo(3.48, 2);
+    expect((await loadTirzepatideLevel(shots))?.curve.currentSample.levelMg).toBeCloseTo(3.48, 2);
   });
 
   it('forecasts a rise from the predicted shot', async () => {
@@ -53,6 +53,6 @@ describe('loadLevel', () => {
 
   it('leaves a shot that is due today out of the current level', async () => {
     const level = await loadTirzepatideLevel([buildShot('2027-01-04', { time: '01:00' })]);
-    expect(level?.curve.current.levelMg).toBeLessThan(0.8);
+    expect(level?.curve.currentSample.levelMg).toBeLessThan(0.8);
   });
 });

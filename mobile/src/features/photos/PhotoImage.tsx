@@ -52,7 +52,9 @@ export function PhotoImage({
       {uri && !isMissing && (
         <Image
           source={{ uri }}
-          alt={accessibilityLabel ?? ''}
+          role="img"
+          accessible={accessibilityLabel !== undefined}
+          aria-label={accessibilityLabel}
           aria-hidden={accessibilityLabel === undefined}
           accessibilityIgnoresInvertColors
           resizeMode={resizeMode}
