@@ -25,3 +25,17 @@ test('a backup brings everything back after deleting all data', async ({ page })
 
   expect(readContent(await downloadBackup(page))).toEqual(readContent(backup));
 });
+
+test('a restore from Settings ends on Today', async ({ page }) => {
+  await openApp(page, '/', { history: 'newUser' });
+  await clickButton(page, 'Settings');
+  await clickButton(page, /^Backup and data/);
+  const backup = await downloadBackup(page);
+
+  await clickButton(page, /^Restore a backup/);
+  await chooseBackup(page, backup);
+  await clickButton(page, 'Restore this backup');
+  await clickButton(page, 'Replace and restore');
+
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+});

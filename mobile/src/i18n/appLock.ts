@@ -6,7 +6,7 @@ export const appLockText = {
   enableFailed: 'Your phone couldn’t confirm it’s you, so App lock stays off.',
   noPasscode: 'App lock uses your phone’s passcode. Set one in your phone’s settings first.',
   lockedTitle: 'Pennant is locked',
-  lockedMessage: 'Unlock with your face, fingerprint or phone passcode.',
+  lockedMessage: 'Use your face, fingerprint or passcode.',
   unlock: 'Unlock',
   unlockPrompt: 'Unlock Pennant',
   unlockFailed: 'That didn’t work. Try again, or use your phone’s passcode.',

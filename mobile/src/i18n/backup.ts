@@ -33,7 +33,7 @@ export const backupText = {
   importRow: { title: 'Import from another app', subtitle: 'Adds to your history' },
   deleteRow: { title: 'Delete all data', subtitle: 'Erases everything on this phone' },
   keepOpen: 'Keep Pennant open until this finishes.',
-  percent: (fraction: number) => `${Math.round(fraction * 100)}%`,
+  percent: (percent: number) => `${percent}%`,
 };
 
 export type RestoreFailure = BackupErrorCode | 'unreadable' | 'write_failed';

@@ -13,16 +13,18 @@ function subscribeToAppState(listener: (status: AppStateStatus) => void): () => 
   return () => subscription.remove();
 }
 
+/** Counts the `unknown` state of a launch as active, so that it cannot hold the cover in place. */
+function isAppActive(): boolean {
+  return AppState.currentState !== 'inactive' && AppState.currentState !== 'background';
+}
+
 /** Locks at launch and whenever the app enters the background, and prompts when it returns. */
 export function useAppLock() {
   const context = useAppContext();
   const isEnabled = useSetting('isAppLockEnabled');
   const [store] = useState(() => createLockStore(context.authenticator, isEnabled));
   const { isLocked, isPromptPending, hasFailed, lock, unlock } = useStore(store);
-  const isActive = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'active',
-  );
+  const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
 
   function requestUnlock(): void {
     runAction(context, async () => {

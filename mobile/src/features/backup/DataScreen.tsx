@@ -66,13 +66,13 @@ export function DataScreen() {
         />
         <ListRow
           icon={FileInput}
-          accent="violet"
+          accent="teal"
           {...text.importRow}
           onPress={() => router.push('/import')}
         />
         <ListRow
           icon={Table}
-          accent="teal"
+          accent="green"
           title={text.csv.title}
           subtitle={text.csv.subtitle}
           onPress={startCsv}

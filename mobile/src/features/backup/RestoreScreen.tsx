@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigationState, usePreventRemove } from 'expo-router/react-navigation';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useEffect } from 'react';
 
@@ -9,7 +9,6 @@ import { Button, TextButton } from '@/design/Button';
 import { EmptyState } from '@/design/EmptyState';
 import { Screen } from '@/design/Screen';
 import { spacing } from '@/design/tokens';
-import { useHasProfile } from '@/features/runtime/useProfile';
 import { restoreText as text, type RestoreFailure } from '@/i18n/backup';
 
 import { BackupPreview } from './BackupPreview';
@@ -29,16 +28,21 @@ function FailureBanner({ failure }: { failure: RestoreFailure }) {
   );
 }
 
+/** On a new phone, Today exists only after the root navigator has rendered with the profile. */
+function useReturnToToday(isRequested: boolean): void {
+  const hasMainRoute = useNavigationState(({ routeNames }) => routeNames.includes('(main)'));
+  useEffect(() => {
+    if (!isRequested || !hasMainRoute) return;
+    // The first call closes this screen in the root stack, the second those in the main stack.
+    if (router.canGoBack()) router.dismissAll();
+    router.dismissTo('/');
+  }, [isRequested, hasMainRoute]);
+}
+
 export function RestoreScreen() {
   const { state, progress, chooseFile, restore } = useRestore();
-  const hasProfile = useHasProfile();
   usePreventRemove(state.step === 'restoring', progress.cancel);
-
-  // Today exists only once the navigator has rendered with the restored profile.
-  const isFinished = state.step === 'restored' && hasProfile;
-  useEffect(() => {
-    if (isFinished) router.dismissTo('/');
-  }, [isFinished]);
+  useReturnToToday(state.step === 'restored');
 
   if (state.step === 'choosing') {
     const label = state.failure ? text.chooseAnother : text.choose;

@@ -39,12 +39,21 @@ async function stagePhoto(
   photo: { fileName: string; bytes: Uint8Array },
   stagedFileNames: StagedFileNames,
 ): Promise<void> {
+  function reserveFileName(fileName: string): void {
+    stagedFileNames.set(photo.fileName, fileName);
+    photoStore.reservedFileNames.add(fileName);
+  }
+
+  // Reserving precedes reading, so that a concurrent cleanup keeps a file that is being reused.
+  reserveFileName(photo.fileName);
   const storedBytes = await photoStore.readBytes(photo.fileName);
-  const hasConflict = storedBytes !== null && !areBytesEqual(storedBytes, photo.bytes);
-  const fileName = hasConflict ? `${idGenerator.createId()}.jpg` : photo.fileName;
-  stagedFileNames.set(photo.fileName, fileName);
-  photoStore.reservedFileNames.add(fileName);
-  if (storedBytes === null || hasConflict) await photoStore.writeBytes(fileName, photo.bytes);
+  if (!storedBytes) return photoStore.writeBytes(photo.fileName, photo.bytes);
+  if (areBytesEqual(storedBytes, photo.bytes)) return;
+
+  const newFileName = `${idGenerator.createId()}.jpg`;
+  photoStore.reservedFileNames.delete(photo.fileName);
+  reserveFileName(newFileName);
+  await photoStore.writeBytes(newFileName, photo.bytes);
 }
 
 async function replaceRows(

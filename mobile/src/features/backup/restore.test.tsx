@@ -49,6 +49,16 @@ it('replaces the data from Settings and returns to Today', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
+it('ends on Today when a deep link opened it', async () => {
+  const app = await renderAppWithData(currentData, '/restore');
+  await chooseFile(app, file);
+
+  await press('Restore this backup');
+  await press('Replace and restore');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 it('keeps the data when the confirmation is declined', async () => {
   const app = await renderAppWithData(currentData, '/restore');
   await chooseFile(app, file);

@@ -19,7 +19,6 @@ function openDeleteScreen(): Promise<TestApp> {
 it('returns to onboarding with no records and no photos', async () => {
   const app = await renderAppWithData(data, '/settings');
 
-  await press(/Backup and data/);
   await press(/Delete all data/);
   await confirmDeletion();
 
