@@ -9,12 +9,12 @@ export interface SideEffectTally {
   maxSeverity: number;
 }
 
-export interface DoseColumn {
+interface DoseColumn {
   medication: MedicationChoice;
   doseMg: number;
 }
 
-export interface SideEffectRow {
+interface SideEffectRow {
   /** Null for the row that combines the kinds beyond the limit. */
   kind: string | null;
   total: SideEffectTally;
