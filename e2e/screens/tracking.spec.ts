@@ -1,3 +1,4 @@
+import { buildMetric, buildProfile } from '@dev/testing/records';
 import { test } from '@playwright/test';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
@@ -34,6 +35,19 @@ test('Log metric', async ({ page }) => {
   await page.getByRole('radio', { name: 'Water' }).click();
   await page.getByRole('radio', { name: '12 oz' }).click();
   await captureScreen(page, 'log-water');
+});
+
+test('Log steps', async ({ page }) => {
+  await openApp(page, '/log/metric?type=steps', { history: 'newUser', now: FIXED_NOW });
+  await captureScreen(page, 'log-steps');
+});
+
+test('Edit a weight in stone', async ({ page }) => {
+  const entry = buildMetric('weight', 88.2, '2027-01-10');
+  const metrics = [buildMetric('weight', 88, '2027-01-03'), entry];
+  const history = { profile: buildProfile({ weightUnit: 'st' }), metrics };
+  await openApp(page, `/log/metric?id=${entry.id}`, { history, now: FIXED_NOW });
+  await captureScreen(page, 'edit-weight-stone');
 });
 
 test('Log side effect', async ({ page }) => {

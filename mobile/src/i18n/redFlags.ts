@@ -2,6 +2,7 @@ const POISON_HELP_NUMBER = '1-800-222-1222';
 
 export const redFlagText = {
   title: 'When to get help',
+  linkHint: 'Symptoms that shouldn’t wait',
   intro: 'These symptoms need medical attention, however you would rate them.',
   emergency: {
     title: 'Call emergency services',

@@ -24,7 +24,6 @@ export const sideEffectsText = {
   saved: (kind: string) => `${getSideEffectName(kind)} logged`,
   updated: (kind: string) => `${getSideEffectName(kind)} updated`,
   deleted: (kind: string) => `${getSideEffectName(kind)} deleted`,
-  redFlagsHint: 'Symptoms that shouldn’t wait',
   urgent: {
     title: 'Please get medical advice now',
     formTitle: 'A symptom this strong needs medical advice',

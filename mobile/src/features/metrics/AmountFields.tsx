@@ -49,6 +49,7 @@ function AmountCard({ type, form, editedEntry }: AmountFieldsProps) {
         inputMode={type === 'steps' ? 'numeric' : 'decimal'}
         value={form.values.amountText}
         error={form.getError('value')}
+        isLarge
         autoFocus={!editedEntry}
         onChangeText={(amountText) => form.updateValues({ amountText })}
       />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MetricSummary } from '@/core/metricSummary';
 import { getDisplayUnit } from '@/core/units';
@@ -10,7 +10,7 @@ import { Column, Row } from '@/design/layout';
 import { ProgressRing } from '@/design/ProgressRing';
 import { QueryView } from '@/design/QueryView';
 import { metricStyles } from '@/design/recordStyles';
-import { spacing } from '@/design/tokens';
+import { radius, spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { useAppContext, useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
@@ -20,6 +20,10 @@ import { metricNames } from '@/i18n/names';
 
 import { loadWeekTotals, type WeekTotals } from './loadWeekTotals';
 
+const RING_SIZE = 44;
+/** Keeps each word within half the card. */
+const MAX_FONT_SCALE = 1.4;
+
 const text = metricsText.week;
 
 function WeekTotal({ summary }: { summary: MetricSummary }) {
@@ -27,12 +31,14 @@ function WeekTotal({ summary }: { summary: MetricSummary }) {
   const { formatAmount, formatMetric } = useFormatter();
   const profile = useProfile();
   const { icon: MetricIcon, accent } = metricStyles[type];
-  const { color } = useTheme().accents[accent];
+  const { color, tint } = useTheme().accents[accent];
+  const icon = <MetricIcon color={color} size={18} />;
+  const unit = getDisplayUnit(type, profile);
   const totalText = formatMetric(type, total, profile);
   const comparisonText =
     periodTarget === null
-      ? text.dailyAverage(formatAmount(dailyAverage ?? 0, getDisplayUnit(type, profile)))
-      : metricsText.ofTarget(formatMetric(type, periodTarget, profile));
+      ? text.dailyAverage(formatAmount(dailyAverage ?? 0, unit))
+      : metricsText.ofTarget(formatAmount(periodTarget, unit));
   return (
     <Row
       accessible
@@ -40,22 +46,30 @@ function WeekTotal({ summary }: { summary: MetricSummary }) {
       aria-label={`${metricNames[type]}: ${totalText}, ${comparisonText}`}
       style={styles.total}
     >
-      <ProgressRing fraction={targetRatio ?? 0} size={46} accent={accent}>
-        <MetricIcon color={color} size={18} />
-      </ProgressRing>
-      <Column>
-        <Caption>{metricNames[type]}</Caption>
-        <AppText variant="label" maxFontSizeMultiplier={1.6}>
+      {targetRatio === null ? (
+        <Row justify="center" style={[styles.disc, { backgroundColor: tint }]}>
+          {icon}
+        </Row>
+      ) : (
+        <ProgressRing fraction={targetRatio} size={RING_SIZE} accent={accent}>
+          {icon}
+        </ProgressRing>
+      )}
+      <Column fill>
+        <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{metricNames[type]}</Caption>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {totalText}
         </AppText>
-        <Caption maxFontSizeMultiplier={1.6}>{comparisonText}</Caption>
+        <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{comparisonText}</Caption>
       </Column>
     </Row>
   );
 }
 
 function WeekTotalsContent({ summaries, elapsedDayCount }: WeekTotals) {
-  const hasTargets = summaries.some((summary) => summary.dailyTarget !== null);
+  const withTarget = summaries.filter((summary) => summary.dailyTarget !== null);
+  const withoutTarget = summaries.filter((summary) => summary.dailyTarget === null);
+  const hasTargets = withTarget.length > 0;
   return (
     <Card>
       <Row align="flex-start">
@@ -76,11 +90,11 @@ function WeekTotalsContent({ summaries, elapsedDayCount }: WeekTotals) {
         )}
       </Row>
       {summaries.length > 0 && (
-        <Row wrap style={styles.totals}>
-          {summaries.map((summary) => (
+        <View style={styles.totals}>
+          {[...withTarget, ...withoutTarget].map((summary) => (
             <WeekTotal key={summary.type} summary={summary} />
           ))}
-        </Row>
+        </View>
       )}
       {!hasTargets && (
         <Button
@@ -108,6 +122,7 @@ export function WeekTotalsCard() {
 
 const styles = StyleSheet.create({
   detailsButton: { marginVertical: -10 },
-  totals: { columnGap: 0, rowGap: spacing.gap },
-  total: { minWidth: '50%', paddingRight: spacing.xs },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.gap },
+  total: { width: '50%', paddingRight: spacing.xs },
+  disc: { width: RING_SIZE, height: RING_SIZE, borderRadius: radius.pill },
 });

@@ -61,6 +61,7 @@ export function WeightFields({ form, editedEntry }: WeightFieldsProps) {
               : undefined
           }
           error={form.getError('value')}
+          isLarge
           autoFocus={!editedEntry}
           onChange={(input) => form.updateValues({ weight: input })}
         />

@@ -36,6 +36,7 @@ export function RecentSideEffectsCard() {
               label={text.add}
               accessibilityLabel={text.addLabel}
               onPress={() => router.push('/log/side-effect')}
+              style={styles.addButton}
             />
           </Row>
           {sideEffects.length === 0 && <Caption style={styles.empty}>{text.empty}</Caption>}
@@ -53,5 +54,6 @@ export function RecentSideEffectsCard() {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 6 },
   title: { flex: 1 },
+  addButton: { alignItems: 'flex-end' },
   empty: { marginBottom: spacing.gap },
 });

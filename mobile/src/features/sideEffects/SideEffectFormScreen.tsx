@@ -1,5 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Siren from 'lucide-react-native/icons/siren';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { IsoDate } from '@/core/dates';
@@ -8,7 +7,7 @@ import { createSideEffectEntrySchema, type SideEffect } from '@/core/records/sid
 import { isUrgentSeverity } from '@/core/urgency';
 import { getFieldErrors } from '@/core/validation';
 import { Banner } from '@/design/Banner';
-import { ListCard, ListRow } from '@/design/List';
+import { ListCard } from '@/design/List';
 import { TimestampField } from '@/features/forms/DateTimeFields';
 import { FormLoader, FormScreen } from '@/features/forms/FormScreen';
 import { NoteField } from '@/features/forms/NoteField';
@@ -16,11 +15,11 @@ import { useForm } from '@/features/forms/useForm';
 import { showUndoToast } from '@/features/runtime/actions';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
-import { redFlagText } from '@/i18n/redFlags';
 import { sideEffectsText as text } from '@/i18n/sideEffects';
 
 import { KindCard } from './KindCard';
 import { loadSideEffectForm, type SideEffectFormData } from './loadSideEffectForm';
+import { RedFlagsRow } from './RedFlagsRow';
 import { SeverityCard } from './SeverityCard';
 import { createSideEffectFormValues, toSideEffect } from './sideEffectFormValues';
 import { deleteSideEffect, restoreSideEffect, saveSideEffect } from './sideEffectOperations';
@@ -95,13 +94,7 @@ function SideEffectForm({ editedSideEffect, customKinds, title, date }: SideEffe
         />
       </ListCard>
       <ListCard>
-        <ListRow
-          icon={Siren}
-          accent="rose"
-          title={redFlagText.title}
-          subtitle={text.redFlagsHint}
-          onPress={() => router.push('/red-flags')}
-        />
+        <RedFlagsRow />
       </ListCard>
     </FormScreen>
   );

@@ -1,18 +1,33 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
-import type { SideEffect } from '@/core/records/sideEffect';
-import { Badge } from '@/design/Badge';
+import { MAX_SEVERITY, type SideEffect } from '@/core/records/sideEffect';
 import { ListRow } from '@/design/List';
 import { sideEffectStyle } from '@/design/recordStyles';
-import type { AccentName } from '@/design/theme';
+import { radius } from '@/design/tokens';
+import { useTheme } from '@/design/useTheme';
 import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { getSeverityName, getSideEffectName } from '@/i18n/names';
 
-const SEVERITY_ACCENTS: readonly AccentName[] = ['slate', 'slate', 'amber', 'rose', 'rose'];
+/** Rising bars, one filled for each step of `severity`. The row states it in words. */
+function SeverityMeter({ severity }: { severity: number }) {
+  const { accents, colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.meter}>
+      {Array.from({ length: MAX_SEVERITY }, (_, index) => {
+        const backgroundColor =
+          index < severity ? accents[sideEffectStyle.accent].color : colors.border;
+        return (
+          <View key={index} style={[styles.bar, { height: 8 + 3 * index, backgroundColor }]} />
+        );
+      })}
+    </View>
+  );
+}
 
 interface SideEffectRowProps {
   sideEffect: SideEffect;
-  /** For lists that span several days. */
+  /** Shows the date in place of the time, for lists that span several days. */
   showsDate?: boolean;
 }
 
@@ -21,14 +36,21 @@ export function SideEffectRow({ sideEffect, showsDate = false }: SideEffectRowPr
   const { id, kind, severity, localDate, occurredAt, utcOffsetMinutes } = sideEffect;
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
-  const time = formatTime(occurredAt, utcOffsetMinutes);
+  const occurrenceText = showsDate
+    ? formatRelativeDate(localDate, today)
+    : formatTime(occurredAt, utcOffsetMinutes);
   return (
     <ListRow
       {...sideEffectStyle}
       title={getSideEffectName(kind)}
-      subtitle={showsDate ? `${formatRelativeDate(localDate, today)} · ${time}` : time}
-      value={<Badge label={getSeverityName(severity)} accent={SEVERITY_ACCENTS[severity - 1]} />}
+      subtitle={`${occurrenceText} · ${getSeverityName(severity)}`}
+      value={<SeverityMeter severity={severity} />}
       onPress={() => router.push({ pathname: '/log/side-effect', params: { id } })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 2.5 },
+  bar: { width: 4.5, borderRadius: radius.pill },
+});
