@@ -43,6 +43,6 @@ test('a lapsed subscription', async ({ page }) => {
     globalThis.pennantServices?.billing.expireEntitlement();
     document.dispatchEvent(new Event('visibilitychange'));
   });
-  await expect(page.getByText('Your Plus has ended')).toBeVisible();
+  await expect(page.getByText('Plus isn’t active')).toBeVisible();
   await captureScreen(page, 'plus-lapsed');
 });

@@ -5,7 +5,7 @@ import { DAY_MS } from './dates';
 export const PAID_PLANS = ['yearly', 'monthly'] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];
 
-export const GRACE_PERIOD_MS = 3 * DAY_MS;
+const GRACE_PERIOD_MS = 3 * DAY_MS;
 
 const instantSchema = z.iso.datetime({ offset: true });
 

@@ -32,7 +32,7 @@ export interface MedicationMatch {
   unmetCriteria: Criterion[];
 }
 
-export type SafetyQuestion = 'thyroid' | 'allergy' | 'pregnancy';
+type SafetyQuestion = 'thyroid' | 'allergy' | 'pregnancy';
 export type SafetyConcern = SafetyQuestion | Extract<QuizOption<'stomach'>, 'gastroparesis'>;
 
 const SAFETY_QUESTIONS: readonly SafetyQuestion[] = ['thyroid', 'allergy', 'pregnancy'];

@@ -10,5 +10,4 @@ export const learnText = {
   explore: 'Explore medications',
   safetySection: 'Safety, always free',
   safety: { title: 'Your medication’s warnings', message: 'From the label, and ready offline' },
-  redFlags: { title: 'When to get help', message: 'Symptoms that shouldn’t wait' },
 };

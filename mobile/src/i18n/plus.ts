@@ -24,8 +24,9 @@ export const plusText = {
     library: 'Research library',
   },
   lapsed: {
-    title: 'Your Plus has ended',
-    message: 'Everything you logged is still here, and logging stays free.',
+    title: 'Plus isn’t active',
+    message:
+      'Your plan has ended, or the store can’t confirm it. Everything you logged is still here, and logging stays free.',
   },
   subscription: {
     free: 'You’re on the free plan. Logging is always free.',

@@ -9,7 +9,7 @@ export type InsightTopic = (typeof INSIGHT_TOPICS)[number];
 export const SUMMARY_DAY_COUNT = 14;
 export const MAX_SUMMARY_SIDE_EFFECTS = 100;
 export const MAX_DAYS_SINCE_DOSE = 36_500;
-export const MAX_ANSWER_LENGTH = 20_000;
+const MAX_ANSWER_LENGTH = 20_000;
 
 /** Everything that an insight request sends besides its topic, in the server's field names. */
 const insightSummarySchema = z.object({

@@ -6,7 +6,7 @@ import { Banner } from '@/design/Banner';
 import { useRestoreAction } from '@/features/plus/useRestoreAction';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { insightsText } from '@/i18n/insights';
-import { learnText } from '@/i18n/learn';
+import { redFlagText } from '@/i18n/redFlags';
 
 import type { InsightFailure } from './fetchInsight';
 
@@ -24,7 +24,7 @@ export function FailureBanner({ failure }: { failure: InsightFailure }) {
     }
     case 'refused': {
       const onPress = () => router.navigate('/red-flags');
-      return <Banner {...text} actions={[{ label: learnText.redFlags.title, onPress }]} />;
+      return <Banner {...text} actions={[{ label: redFlagText.title, onPress }]} />;
     }
     case 'unconfirmed':
       return <Banner {...text} tone="warning" actions={[restoreAction]} />;

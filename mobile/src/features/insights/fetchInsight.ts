@@ -6,7 +6,7 @@ import type { Network } from '@/services/network';
 import { runWithTimeout, TimeoutError } from '@/services/requestTimeout';
 import type { TokenStore } from '@/services/tokenStore';
 
-export const INSIGHT_TIMEOUT_MS = 20_000;
+const INSIGHT_TIMEOUT_MS = 20_000;
 
 type InsightRequest = components['schemas']['InsightRequest'];
 

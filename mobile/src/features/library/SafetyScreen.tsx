@@ -8,11 +8,11 @@ import { QueryView } from '@/design/QueryView';
 import { Screen } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
 import { useProfile } from '@/features/runtime/useProfile';
+import { RedFlagsRow } from '@/features/sideEffects/RedFlagsRow';
 import { safetyText } from '@/i18n/library';
 
 import { Footnote } from './Footnote';
 import { LabelWarnings } from './LabelWarnings';
-import { RedFlagsRow } from './RedFlagsRow';
 import { useLabel } from './useLabel';
 
 function MedicationWarnings({ medication }: { medication: MedicationChoice }) {

@@ -75,7 +75,7 @@ it('locks an open screen when Plus ends, without opening the paywall', async () 
   await setAppState('active');
 
   expect(app.getPathname()).toBe('/library');
-  expect(screen.getByText('Your Plus has ended')).toBeOnTheScreen();
+  expect(screen.getByText('Plus isn’t active')).toBeOnTheScreen();
   expect(screen.queryByText('Wegovy')).toBeNull();
 });
 
