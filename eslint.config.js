@@ -24,7 +24,8 @@ const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]
 
 const OVERSIZED_IMPORTS = [
   { name: 'lucide-react-native', message: 'Import one icon.', allowTypeImports: true },
-  { name: 'zod', message: 'Import zod/mini.' },
+  { name: 'zod', message: 'Import zod/v3.' },
+  { name: 'zod/mini', message: 'Import zod/v3. Metro cannot drop the locales of zod/mini.' },
 ];
 
 module.exports = defineConfig([
@@ -57,6 +58,16 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{@,@dev}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'max-params': ['error', 4],
     },
   },
