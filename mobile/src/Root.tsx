@@ -1,6 +1,5 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppProviders } from '@/features/shell/AppProviders';
 import type { Services } from '@/services/services';
@@ -10,11 +9,9 @@ const routeContext = require.context('./app');
 /** The whole app. `children` are drawn above it and can read the app context. */
 export function Root({ services, children }: { services: Services; children?: ReactNode }) {
   return (
-    <GestureHandlerRootView>
-      <AppProviders services={services}>
-        <ExpoRoot context={routeContext} />
-        {children}
-      </AppProviders>
-    </GestureHandlerRootView>
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+      {children}
+    </AppProviders>
   );
 }

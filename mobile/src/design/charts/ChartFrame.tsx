@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 
 const GESTURE_SLOP = 8;
 
@@ -14,14 +13,59 @@ interface ChartFrameProps {
   children: (width: number) => ReactNode;
 }
 
+interface Gesture {
+  kind: 'tap' | 'drag' | 'scroll';
+  startOffsetX: number;
+  startPageX: number;
+  startPageY: number;
+}
+
+/** A gesture is a tap until it leaves the slop, and its direction then decides its kind. */
+function useReadGesture(onRead: (offsetX: number) => void): ViewProps {
+  const gestureRef = useRef<Gesture | null>(null);
+
+  function startGesture({ nativeEvent: { locationX, pageX, pageY } }: GestureResponderEvent): void {
+    gestureRef.current = {
+      kind: 'tap',
+      startOffsetX: locationX,
+      startPageX: pageX,
+      startPageY: pageY,
+    };
+  }
+
+  function continueGesture({ nativeEvent }: GestureResponderEvent): void {
+    const gesture = gestureRef.current;
+    if (!gesture) return;
+    const deltaX = nativeEvent.pageX - gesture.startPageX;
+    const deltaY = nativeEvent.pageY - gesture.startPageY;
+    if (gesture.kind === 'tap' && Math.hypot(deltaX, deltaY) > GESTURE_SLOP) {
+      gesture.kind = Math.abs(deltaX) > Math.abs(deltaY) ? 'drag' : 'scroll';
+    }
+    if (gesture.kind === 'drag') onRead(gesture.startOffsetX + deltaX);
+  }
+
+  function endGesture(): void {
+    if (gestureRef.current?.kind === 'tap') onRead(gestureRef.current.startOffsetX);
+  }
+
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => gestureRef.current?.kind !== 'drag',
+    onResponderGrant: startGesture,
+    onResponderMove: continueGesture,
+    onResponderRelease: endGesture,
+  };
+}
+
 export function ChartFrame({ summary, height, onTouch, children }: ChartFrameProps) {
   const [width, setWidth] = useState(0);
-  const frame = (
+  const gestureProps = useReadGesture((offsetX) => onTouch?.(offsetX, width));
+  return (
     <View
+      {...(onTouch && gestureProps)}
       accessible
       role="img"
       aria-label={summary}
-      collapsable={false}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={{ height }}
     >
@@ -31,21 +75,5 @@ export function ChartFrame({ summary, height, onTouch, children }: ChartFramePro
         </View>
       )}
     </View>
-  );
-  if (!onTouch) return frame;
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-GESTURE_SLOP, GESTURE_SLOP])
-    .failOffsetY([-GESTURE_SLOP, GESTURE_SLOP])
-    .onUpdate(({ x }) => onTouch(x, width));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(GESTURE_SLOP)
-    .onStart(({ x }) => onTouch(x, width));
-  return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      {frame}
-    </GestureDetector>
   );
 }
