@@ -1,6 +1,6 @@
 import type { NotificationPermission, Notifier } from '@/services/notifier';
 
-interface ScheduledNotification {
+export interface ScheduledNotification {
   id: string;
   date: Date;
   title: string;

@@ -2,7 +2,7 @@ import type { components } from '@/services/api.generated';
 
 type Schemas = components['schemas'];
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, as in `POST /insights`. */
   route: string;
   token: string | null;

@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { createFakeBilling } from '../fakeBilling';
 import { createFakeNotifier } from '../fakeNotifier';
+import { createNodeConnection } from './nodeConnection';
 import { createFakeAuthenticator } from '../fakes/fakeAuthenticator';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeDocumentPicker } from '../fakes/fakeDocumentPicker';
@@ -22,9 +23,8 @@ import { createFakeSystemLinks } from '../fakes/fakeSystemLinks';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
 import { createFakeViewCapture } from '../fakes/fakeViewCapture';
 import { createFaultyConnection } from '../fakes/faultyConnection';
-import { createNodeConnection } from './nodeConnection';
 
-export const US_LOCALE: Locale = {
+const US_LOCALE: Locale = {
   languageTag: 'en-US',
   decimalSeparator: '.',
   firstWeekday: 0,

@@ -1,5 +1,6 @@
-import { AMBIGUOUS_WEIGHTS_CSV, generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
 import { expect, test } from '@playwright/test';
+
+import { AMBIGUOUS_WEIGHTS_CSV, generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';

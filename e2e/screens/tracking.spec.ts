@@ -1,5 +1,6 @@
-import { buildMetric, buildProfile } from '@dev/testing/records';
 import { test } from '@playwright/test';
+
+import { buildMetric, buildProfile } from '@dev/testing/records';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { DAY_MS } from './dates';
 
@@ -7,13 +7,13 @@ export type PaidPlan = (typeof PAID_PLANS)[number];
 
 const GRACE_PERIOD_MS = 3 * DAY_MS;
 
-const instantSchema = z.iso.datetime({ offset: true });
+const instantSchema = z.string().datetime({ offset: true });
 
 /** The store's last answer. Field names follow the server's API, and instants are RFC 3339. */
 export const cachedEntitlementSchema = z.object({
   active: z.boolean(),
   plan: z.enum([...PAID_PLANS, 'trial', 'none']),
-  expires_at: z.nullable(instantSchema),
+  expires_at: instantSchema.nullable(),
   checked_at: instantSchema,
 });
 

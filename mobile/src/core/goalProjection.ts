@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, getTrailingRange, toEpochDay, type IsoDate }
 import type { WeightPoint } from './records/metric';
 
 export const PROJECTION_WINDOW_DAYS = 28;
-export const MIN_PROJECTION_WEIGHTS = 3;
+const MIN_PROJECTION_WEIGHTS = 3;
 const MAX_HORIZON_DAYS = 730;
 const EARLY_ESTIMATE_SPAN_DAYS = 14;
 

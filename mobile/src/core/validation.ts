@@ -1,4 +1,4 @@
-import { safeParse, type ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 
 const VALIDATION_CODES = [
   'invalid',
@@ -36,12 +36,12 @@ export class ValidationError extends Error {
 
 /** Builds the zod parameters that make a check report `code`. */
 export function reportAs(code: ValidationCode, fieldName?: string) {
-  return fieldName === undefined ? { error: code } : { error: code, path: [fieldName] };
+  return fieldName === undefined ? { message: code } : { message: code, path: [fieldName] };
 }
 
-export function getFieldErrors(schema: ZodMiniType, value: unknown): FieldErrors {
+export function getFieldErrors(schema: ZodType, value: unknown): FieldErrors {
   const fieldErrors: FieldErrors = {};
-  for (const issue of safeParse(schema, value).error?.issues ?? []) {
+  for (const issue of schema.safeParse(value).error?.issues ?? []) {
     const code = VALIDATION_CODES.find((candidate) => candidate === issue.message);
     fieldErrors[issue.path.join('.')] ??= code ?? 'invalid';
   }
@@ -49,8 +49,8 @@ export function getFieldErrors(schema: ZodMiniType, value: unknown): FieldErrors
 }
 
 /** Returns the parsed `value`, or throws a `ValidationError`. */
-export function validateRecord<Output>(schema: ZodMiniType<Output>, value: unknown): Output {
-  const result = safeParse(schema, value);
+export function validateRecord<Output>(schema: ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
   if (!result.success) throw new ValidationError(getFieldErrors(schema, value));
   return result.data;
 }

@@ -74,7 +74,11 @@ export function listShots(db: Db, range: DateRange): Promise<Shot[]> {
 }
 
 /** Returns the shots taken from `fromEpochMs` through `toEpochMs`, oldest first. */
-export function listShotsByInstant(db: Db, fromEpochMs: number, toEpochMs: number): Promise<Shot[]> {
+export function listShotsByInstant(
+  db: Db,
+  fromEpochMs: number,
+  toEpochMs: number,
+): Promise<Shot[]> {
   return db
     .select()
     .from(shotTable)

@@ -1,5 +1,6 @@
-import { createNodeConnection } from '@dev/testing/nodeConnection';
 import { getTableName } from 'drizzle-orm';
+
+import { createNodeConnection } from '@dev/testing/nodeConnection';
 
 import { openDatabase } from './database';
 import { CACHE_TABLES, RECORD_TABLES } from './tableList';

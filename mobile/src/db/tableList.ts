@@ -1,5 +1,5 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { goalSchema } from '@/core/records/goal';
 import { importBatchSchema } from '@/core/records/importBatch';
@@ -31,14 +31,14 @@ type RecordRow = { id: string | number };
 
 interface RecordTable<Row> {
   table: SQLiteTable;
-  rowSchema: z.ZodMiniType<Row>;
+  rowSchema: z.ZodType<Row>;
 }
 
 /** Compiles only when `rowSchema` yields every column of `table`. */
 function defineRecordTable<
   Table extends SQLiteTable,
   Row extends Table['$inferSelect'] & RecordRow,
->(table: Table, rowSchema: z.ZodMiniType<Row>): RecordTable<Row> {
+>(table: Table, rowSchema: z.ZodType<Row>): RecordTable<Row> {
   return { table, rowSchema };
 }
 
@@ -46,8 +46,8 @@ const singleRowFields = { id: z.literal(SINGLE_ROW_ID) };
 
 /** The user's data. A backup holds these tables, and a restore replaces them. */
 export const RECORD_TABLES = {
-  profile: defineRecordTable(profileTable, z.safeExtend(profileSchema, singleRowFields)),
-  goal: defineRecordTable(goalTable, z.safeExtend(goalSchema, singleRowFields)),
+  profile: defineRecordTable(profileTable, profileSchema.and(z.object(singleRowFields))),
+  goal: defineRecordTable(goalTable, goalSchema.and(z.object(singleRowFields))),
   shots: defineRecordTable(shotTable, shotSchema),
   metrics: defineRecordTable(metricTable, metricEntrySchema),
   sideEffects: defineRecordTable(sideEffectTable, sideEffectSchema),

@@ -1,7 +1,7 @@
 export type ColorScheme = 'light' | 'dark';
 
 /** `color` has a contrast of 4.5 against `tint`, the surface and `onPrimary`. */
-export interface Accent {
+interface Accent {
   color: string;
   tint: string;
 }

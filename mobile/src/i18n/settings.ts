@@ -29,6 +29,7 @@ export const settingsText = {
     paused: 'Reminders paused',
     describe: (time: string) => `Reminder at ${time}`,
   },
+  level: 'Estimated medication level',
   supply: { title: 'Supply', detail: 'Doses left and refill reminders' },
   sites: {
     title: 'Sites to skip',

@@ -12,7 +12,7 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
       const statement = await sqlite.prepareAsync(sql);
       try {
         const result = await statement.executeForRawResultAsync(parameters);
-        return (await result.getAllAsync()) as unknown[][];
+        return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();
       }

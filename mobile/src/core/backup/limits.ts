@@ -2,7 +2,7 @@ import { BackupError } from './backupError';
 
 /** This limit and `MAX_ENTRY_COUNT` keep an archive within what ZIP holds without ZIP64. */
 export const MAX_ARCHIVE_BYTES = 4_000_000_000;
-export const MAX_ENTRY_COUNT = 60_000;
+const MAX_ENTRY_COUNT = 60_000;
 /** An entry is read into memory whole. */
 export const MAX_ENTRY_BYTES = 32_000_000;
 /** How far the uncompressed entries may exceed the archive's size. Photos do not compress. */

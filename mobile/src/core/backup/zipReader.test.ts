@@ -1,5 +1,6 @@
-import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
 import { zipSync } from 'fflate';
+
+import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
 
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_EXPANSION_BYTES } from './limits';
 import { openZipReader } from './zipReader';

@@ -1,21 +1,21 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { doseMgSchema } from '../records/fields';
 import { CATALOG, INGREDIENTS, MEDICATION_FORMS, type CatalogMedication } from './catalog';
 import labels from './labels.generated.json';
+import { doseMgSchema } from '../records/fields';
 
-const catalogMedicationSchema: z.ZodMiniType<CatalogMedication> = z.strictObject({
-  id: z.string().check(z.regex(/^[a-z_]+$/)),
-  name: z.string().check(z.minLength(1)),
+const catalogMedicationSchema: z.ZodType<CatalogMedication> = z.strictObject({
+  id: z.string().regex(/^[a-z_]+$/),
+  name: z.string().min(1),
   ingredient: z.enum(INGREDIENTS),
   form: z.enum(MEDICATION_FORMS),
-  frequencyDays: z.literal([1, 7]),
+  frequencyDays: z.literal(1).or(z.literal(7)),
   doseStepsMg: z.array(doseMgSchema),
   maxDoseMg: doseMgSchema,
-  minimumGapDays: z.nullable(z.literal([2, 3])),
+  minimumGapDays: z.literal(2).or(z.literal(3)).nullable(),
   hasLabel: z.boolean(),
   isRanked: z.boolean(),
-  summary: z.string().check(z.minLength(1)),
+  summary: z.string().min(1),
 });
 
 it.each(CATALOG)('$id matches the catalog schema', (medication) => {

@@ -1,7 +1,7 @@
-import { QUIZ_OPTIONS } from '../records/quizResult';
-import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
 import { CATALOG } from './catalog';
 import { MEDICATION_PROFILES, TREATMENT_AIMS } from './profiles';
+import { QUIZ_OPTIONS } from '../records/quizResult';
+import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
 
 test('exactly the ranked medications have a profile', () => {
   const expectedIds = CATALOG.filter(({ isRanked }) => isRanked).map(({ id }) => id);

@@ -1,8 +1,8 @@
 import type { MissedDoseGuidance } from '../missedDose';
-import type { QuizOption } from '../records/quizResult';
-import type { StandardSideEffectKind } from '../records/sideEffect';
 import { CATALOG, type CatalogMedication } from './catalog';
 import profileFacts from './profiles.json';
+import type { QuizOption } from '../records/quizResult';
+import type { StandardSideEffectKind } from '../records/sideEffect';
 
 export const TREATMENT_AIMS = ['weight', 'diabetes'] as const;
 export type TreatmentAim = (typeof TREATMENT_AIMS)[number];

@@ -1,6 +1,4 @@
 import { MINUTE_MS, type IsoDate } from '../dates';
-import { getMedicationKey } from '../records/medication';
-import type { MetricType } from '../records/metric';
 import type {
   ShotDraft,
   SideEffectDraft,
@@ -9,6 +7,8 @@ import type {
   ValueSource,
 } from './importTypes';
 import type { Task } from './task';
+import { getMedicationKey } from '../records/medication';
+import type { MetricType } from '../records/metric';
 
 /** What the database holds on and around the dates of a file. */
 export interface StoredRecords {

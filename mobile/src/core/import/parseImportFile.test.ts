@@ -1,5 +1,6 @@
-import { generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
 import fc from 'fast-check';
+
+import { generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
 
 import { CSV_COLUMNS } from '../csvFormat';
 import { metricEntrySchema } from '../records/metric';

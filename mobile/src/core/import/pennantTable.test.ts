@@ -1,6 +1,7 @@
+import Papa from 'papaparse';
+
 import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
 import { setTimeZone } from '@dev/testing/timeZones';
-import Papa from 'papaparse';
 
 import { CSV_COLUMNS, toMetricRow, toShotRow, toSideEffectRow } from '../csvFormat';
 import { parseImportFile } from './parseImportFile';

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 
 import { toLocalDate } from '../dates';
 import { getMedicationKey } from '../records/medication';
@@ -45,7 +45,7 @@ export class RecordCollector {
   private readonly recordKeys = new Set<string>();
   private readonly weightsByDate = new Map<string, { index: number; sortKey: number }>();
   private readonly stepsByDate = new Map<string, number>();
-  private readonly schemas: Record<'shot' | 'metric' | 'sideEffect', ZodMiniType>;
+  private readonly schemas: Record<'shot' | 'metric' | 'sideEffect', ZodType>;
 
   constructor(
     private readonly format: ImportFormat,
@@ -140,7 +140,7 @@ export class RecordCollector {
     return !text;
   }
 
-  private checkSchema(source: ValueSource, schema: ZodMiniType, record: object): boolean {
+  private checkSchema(source: ValueSource, schema: ZodType, record: object): boolean {
     const [code] = Object.values(getFieldErrors(schema, { ...STORAGE_FIELDS, ...record }));
     if (code) this.skipValue(source, code);
     return !code;

@@ -1,14 +1,14 @@
-import { CATALOG, type MedicationForm } from '../catalog/catalog';
-import { OTHER_MEDICATION_ID, type MedicationChoice } from '../records/medication';
-import { DAILY_METRIC_TYPES, type MetricType } from '../records/metric';
-import { INJECTION_SITES, type ShotSite } from '../records/shot';
-import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
 import { isEmptyCell, joinNote, normalizeToken, splitWords, toLookupKey } from './cellText';
 import { WEIGHT_KEYS } from './columns';
 import type { FileDateTime } from './dateCell';
 import type { ValueSource } from './importTypes';
 import { resolveTimestamp } from './localTime';
 import type { RecordCollector } from './recordCollector';
+import { CATALOG, type MedicationForm } from '../catalog/catalog';
+import { OTHER_MEDICATION_ID, type MedicationChoice } from '../records/medication';
+import { DAILY_METRIC_TYPES, type MetricType } from '../records/metric';
+import { INJECTION_SITES, type ShotSite } from '../records/shot';
+import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
 
 export interface ShotsyShot {
   source: ValueSource;

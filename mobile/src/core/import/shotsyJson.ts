@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import type { MetricType } from '../records/metric';
 import { toLookupKey } from './cellText';
 import { parseDateCell, type FileDateTime } from './dateCell';
 import { ImportError } from './importError';
@@ -16,13 +15,14 @@ import {
   type ShotsySymptom,
 } from './shotsyEntries';
 import type { Task } from './task';
+import type { MetricType } from '../records/metric';
 
 const SUPPORTED_VERSION = 2;
 const NOTE_KEYS = ['note', 'notes', 'dayNote', 'dayNotes'];
 const ENTRY_KEYS = ['shots', 'sideEffectRecords', 'sideEffects'];
 
-const dateSchema = z.nullish(z.union([z.string(), z.number()]));
-const textSchema = z.nullish(z.string());
+const dateSchema = z.union([z.string(), z.number()]).nullish();
+const textSchema = z.string().nullish();
 const objectSchema = z.record(z.string(), z.unknown());
 
 const fileSchema = z.object({ exportVersion: z.unknown(), days: z.unknown() });
@@ -32,10 +32,10 @@ const shotSchema = z.object({
   timestamp: dateSchema,
   medicationName: z.string(),
   dosageStrength: z.number(),
-  taken: z.nullish(z.literal(true)),
+  taken: z.literal(true).nullish(),
   deliveryMethod: textSchema,
   injectionSite: textSchema,
-  painLevel: z.nullish(z.number()),
+  painLevel: z.number().nullish(),
   note: textSchema,
   notes: textSchema,
 });
@@ -55,8 +55,8 @@ function createSource({ rowNumber }: Day, columnName: string, text: string): Val
 }
 
 /** Returns null, and reports `value`, when it does not match `schema`. */
-function parseEntry<Entry>(day: Day, name: string, schema: z.ZodMiniType<Entry>, value: unknown) {
-  const result = z.safeParse(schema, value);
+function parseEntry<Entry>(day: Day, name: string, schema: z.ZodType<Entry>, value: unknown) {
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fieldName = result.error.issues[0]?.path.join('.') ?? '';
   day.collector.skipValue(createSource(day, name, fieldName), 'unreadable_value');
@@ -80,7 +80,7 @@ function readList(day: Day, name: string): unknown[] {
 }
 
 function readShot(day: Day, value: unknown): ShotsyShot[] {
-  const plannedShot = z.safeParse(plannedShotSchema, value).data;
+  const plannedShot = plannedShotSchema.safeParse(value).data;
   if (plannedShot) {
     const source = createSource(day, 'shots', plannedShot.medicationName ?? '');
     day.collector.skipValue(source, 'not_taken');
@@ -153,7 +153,7 @@ function parseDays(text: string): unknown[] {
   } catch {
     throw new ImportError('malformed_json');
   }
-  const file = z.safeParse(fileSchema, json).data;
+  const file = fileSchema.safeParse(json).data;
   if (!Array.isArray(file?.days)) throw new ImportError('unknown_format');
   if (file.exportVersion !== SUPPORTED_VERSION) throw new ImportError('unsupported_version');
   if (file.days.length === 0) throw new ImportError('no_data_rows');
@@ -168,7 +168,7 @@ export function* readShotsyJson(text: string, options: ImportOptions): Task<Impo
   for (const [index, value] of days.entries()) {
     yield;
     const rowNumber = index + 1;
-    const fieldsByKey = z.safeParse(daySchema, value).data;
+    const fieldsByKey = daySchema.safeParse(value).data;
     if (!fieldsByKey) {
       collector.skipValue({ rowNumber, columnName: 'days', text: '' }, 'unreadable_value');
     }

@@ -1,4 +1,3 @@
-import { METRIC_TYPES, type MetricType } from '../records/metric';
 import { parseNumberCell } from './amounts';
 import { isEmptyCell } from './cellText';
 import { findColumn, findTimeColumn, getCell, type Column } from './columns';
@@ -17,6 +16,7 @@ import {
 import { readShotCells, type ShotColumns } from './shotsyShotCells';
 import type { Table, TableFormat } from './table';
 import type { Task } from './task';
+import { METRIC_TYPES, type MetricType } from '../records/metric';
 
 const SHOT_KEYS = ['shot', 'jab'];
 

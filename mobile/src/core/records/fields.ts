@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ALL_DATES, type IsoDate } from '../dates';
 import { reportAs, type ValidationCode } from '../validation';
@@ -9,17 +9,23 @@ export const MAX_DOSE_MG = 50;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
 
-export const numberSchema = z.number(reportAs('number_required'));
+export const numberSchema = z
+  .number(reportAs('number_required'))
+  .finite(reportAs('value_too_large'));
 
 export function createIntegerSchema(min: number, max: number, code: ValidationCode) {
-  return numberSchema.check(
-    z.refine((value) => Number.isInteger(value) && value >= min && value <= max, reportAs(code)),
+  return numberSchema.refine(
+    (value) => Number.isInteger(value) && value >= min && value <= max,
+    reportAs(code),
   );
 }
 
-export const idSchema = z.string().check(z.minLength(1), z.maxLength(64));
+export const idSchema = z.string().min(1).max(64);
 
-export const isoDateSchema = z.iso.date().check(z.refine((date) => date >= ALL_DATES.from));
+export const isoDateSchema = z
+  .string()
+  .date()
+  .refine((date) => date >= ALL_DATES.from);
 
 export const epochMsSchema = createIntegerSchema(
   Date.parse(ALL_DATES.from),
@@ -28,34 +34,28 @@ export const epochMsSchema = createIntegerSchema(
 );
 
 export const localPositionFields = {
-  utcOffsetMinutes: numberSchema.check(z.gte(-16 * 60), z.lte(16 * 60)),
+  utcOffsetMinutes: numberSchema.gte(-16 * 60).lte(16 * 60),
   localDate: isoDateSchema,
 };
 
 export const nameSchema = z
   .string(reportAs('name_required'))
-  .check(
-    z.trim(),
-    z.minLength(1, reportAs('name_required')),
-    z.maxLength(MAX_NAME_LENGTH, reportAs('name_too_long')),
-  );
+  .trim()
+  .min(1, reportAs('name_required'))
+  .max(MAX_NAME_LENGTH, reportAs('name_too_long'));
 
-export const noteSchema = z.nullable(
-  z.string().check(z.maxLength(MAX_NOTE_LENGTH, reportAs('note_too_long'))),
-);
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH, reportAs('note_too_long')).nullable();
 
-export const weightKgSchema = numberSchema.check(
-  z.gte(MIN_WEIGHT_KG, reportAs('weight_out_of_range')),
-  z.lte(MAX_WEIGHT_KG, reportAs('weight_out_of_range')),
-);
+export const weightKgSchema = numberSchema
+  .gte(MIN_WEIGHT_KG, reportAs('weight_out_of_range'))
+  .lte(MAX_WEIGHT_KG, reportAs('weight_out_of_range'));
 
-export const doseMgSchema = numberSchema.check(
-  z.gt(0, reportAs('dose_out_of_range')),
-  z.lte(MAX_DOSE_MG, reportAs('dose_out_of_range')),
-);
+export const doseMgSchema = numberSchema
+  .gt(0, reportAs('dose_out_of_range'))
+  .lte(MAX_DOSE_MG, reportAs('dose_out_of_range'));
 
 /** The import that created a record; null once the record is entered or edited in the app. */
-export const importIdSchema = z.nullable(idSchema);
+export const importIdSchema = idSchema.nullable();
 
 /** Converts typed text to a stored note: trimmed, and null when empty. */
 export function toNote(text: string): string | null {

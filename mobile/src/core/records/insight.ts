@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createIntegerSchema, doseMgSchema, epochMsSchema, idSchema } from './fields';
 import { MAX_SEVERITY, STANDARD_SIDE_EFFECT_KINDS } from './sideEffect';
@@ -13,9 +13,9 @@ const MAX_ANSWER_LENGTH = 20_000;
 
 /** Everything that an insight request sends besides its topic, in the server's field names. */
 const insightSummarySchema = z.object({
-  medication: z.nullable(idSchema),
-  last_dose_mg: z.nullable(doseMgSchema),
-  days_since_dose: z.nullable(createIntegerSchema(0, MAX_DAYS_SINCE_DOSE, 'invalid')),
+  medication: idSchema.nullable(),
+  last_dose_mg: doseMgSchema.nullable(),
+  days_since_dose: createIntegerSchema(0, MAX_DAYS_SINCE_DOSE, 'invalid').nullable(),
   side_effects: z
     .array(
       z.object({
@@ -24,7 +24,7 @@ const insightSummarySchema = z.object({
         days_ago: createIntegerSchema(0, SUMMARY_DAY_COUNT, 'invalid'),
       }),
     )
-    .check(z.maxLength(MAX_SUMMARY_SIDE_EFFECTS)),
+    .max(MAX_SUMMARY_SIDE_EFFECTS),
 });
 
 export type InsightSummary = z.infer<typeof insightSummarySchema>;
@@ -34,7 +34,7 @@ export const insightLogSchema = z.object({
   id: idSchema,
   topic: z.enum(INSIGHT_TOPICS),
   requestSummary: insightSummarySchema,
-  response: z.string().check(z.minLength(1), z.maxLength(MAX_ANSWER_LENGTH)),
+  response: z.string().min(1).max(MAX_ANSWER_LENGTH),
   createdAt: epochMsSchema,
 });
 

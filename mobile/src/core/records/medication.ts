@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { findCatalogMedication, MEDICATION_FORMS } from '../catalog/catalog';
 import { reportAs } from '../validation';
@@ -9,17 +9,15 @@ export const OTHER_MEDICATION_ID = 'other';
 /** A catalog medication, or `other` with the user's name for it. */
 export const medicationChoiceSchema = z
   .object({
-    medicationId: idSchema.check(
-      z.refine((id) => id === OTHER_MEDICATION_ID || findCatalogMedication(id) !== undefined),
+    medicationId: idSchema.refine(
+      (id) => id === OTHER_MEDICATION_ID || findCatalogMedication(id) !== undefined,
     ),
-    customName: z.nullable(nameSchema),
+    customName: nameSchema.nullable(),
     form: z.enum(MEDICATION_FORMS),
   })
-  .check(
-    z.refine(
-      (choice) => (choice.medicationId === OTHER_MEDICATION_ID) === (choice.customName !== null),
-      reportAs('name_required', 'customName'),
-    ),
+  .refine(
+    (choice) => (choice.medicationId === OTHER_MEDICATION_ID) === (choice.customName !== null),
+    reportAs('name_required', 'customName'),
   );
 
 export type MedicationChoice = z.infer<typeof medicationChoiceSchema>;

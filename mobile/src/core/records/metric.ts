@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { IsoDate } from '../dates';
 import { reportAs } from '../validation';
@@ -41,18 +41,16 @@ export const metricEntrySchema = z
     createdAt: epochMsSchema,
     importId: importIdSchema,
   })
-  .check(
-    z.refine(
-      ({ type, value }) => type !== 'weight' || (value >= MIN_WEIGHT_KG && value <= MAX_WEIGHT_KG),
-      reportAs('weight_out_of_range', 'value'),
-    ),
-    z.refine(({ value }) => value >= 0, reportAs('negative_value', 'value')),
-    z.refine(
-      ({ type, value }) => type !== 'steps' || value <= MAX_DAILY_STEPS,
-      reportAs('steps_out_of_range', 'value'),
-    ),
-    z.refine(({ value }) => value <= MAX_METRIC_VALUE, reportAs('value_too_large', 'value')),
-  );
+  .refine(
+    ({ type, value }) => type !== 'weight' || (value >= MIN_WEIGHT_KG && value <= MAX_WEIGHT_KG),
+    reportAs('weight_out_of_range', 'value'),
+  )
+  .refine(({ value }) => value >= 0, reportAs('negative_value', 'value'))
+  .refine(
+    ({ type, value }) => type !== 'steps' || value <= MAX_DAILY_STEPS,
+    reportAs('steps_out_of_range', 'value'),
+  )
+  .refine(({ value }) => value <= MAX_METRIC_VALUE, reportAs('value_too_large', 'value'));
 
 export type MetricEntry = z.infer<typeof metricEntrySchema>;
 
@@ -63,7 +61,8 @@ export interface WeightPoint {
 
 /** Adds the rule that applies at entry: the date is not after `today`. */
 export function createMetricEntrySchema(today: IsoDate) {
-  return metricEntrySchema.check(
-    z.refine((entry) => entry.date <= today, reportAs('date_in_future', 'date')),
+  return metricEntrySchema.refine(
+    (entry) => entry.date <= today,
+    reportAs('date_in_future', 'date'),
   );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { WATER_UNITS, WEIGHT_UNITS } from '../units';
 import { reportAs } from '../validation';
@@ -30,32 +30,30 @@ export const profileSchema = z
   .object({
     weightUnit: z.enum(WEIGHT_UNITS),
     waterUnit: z.enum(WATER_UNITS),
-    startWeightKg: z.nullable(weightKgSchema),
+    startWeightKg: weightKgSchema.nullable(),
     /** Null, like `doseMg`, for a user who has not started. */
-    medication: z.nullable(medicationChoiceSchema),
-    doseMg: z.nullable(doseMgSchema),
+    medication: medicationChoiceSchema.nullable(),
+    doseMg: doseMgSchema.nullable(),
     /** When the user last set the medication or dose directly. Earlier shots do not override it. */
-    medicationSetAt: z.nullable(epochMsSchema),
+    medicationSetAt: epochMsSchema.nullable(),
     excludedSites: z.array(z.enum(INJECTION_SITES)),
     intervalDays: createIntegerSchema(1, MAX_INTERVAL_DAYS, 'interval_out_of_range'),
     /** Shots before this date do not contribute to the predicted interval. */
-    historyStartDate: z.nullable(isoDateSchema),
+    historyStartDate: isoDateSchema.nullable(),
     scheduleMode: z.enum(SCHEDULE_MODES),
     /** 0 is Sunday. Read only when `scheduleMode` is `weekdays`. */
     scheduleWeekdays: z.array(createIntegerSchema(0, 6, 'invalid')),
     /** Replaces the next due date while `afterDate` is the date of the last dose. */
-    movedDose: z.nullable(z.object({ afterDate: isoDateSchema, date: isoDateSchema })),
-    reminderTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+    movedDose: z.object({ afterDate: isoDateSchema, date: isoDateSchema }).nullable(),
+    reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
     reminderLeadHours: createIntegerSchema(0, MAX_LEAD_HOURS, 'lead_out_of_range'),
     areRemindersPaused: z.boolean(),
     showsMedicationInReminders: z.boolean(),
     createdAt: epochMsSchema,
   })
-  .check(
-    z.refine(
-      (profile) => profile.reminderLeadHours <= getMaxLeadHours(profile.intervalDays),
-      reportAs('lead_out_of_range', 'reminderLeadHours'),
-    ),
+  .refine(
+    (profile) => profile.reminderLeadHours <= getMaxLeadHours(profile.intervalDays),
+    reportAs('lead_out_of_range', 'reminderLeadHours'),
   );
 
 export type Profile = z.infer<typeof profileSchema>;

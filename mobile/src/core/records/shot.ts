@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { HOUR_MS } from '../dates';
 import { reportAs } from '../validation';
@@ -22,23 +22,26 @@ export type ShotSite = (typeof SHOT_SITES)[number];
 export const MAX_PAIN = 10;
 
 /** One dose, injected or swallowed. `pain` is null until the user rates it. */
-export const shotSchema = z.safeExtend(medicationChoiceSchema, {
-  id: idSchema,
-  doseMg: doseMgSchema,
-  takenAt: epochMsSchema,
-  ...localPositionFields,
-  site: z.enum(SHOT_SITES),
-  pain: z.nullable(createIntegerSchema(0, MAX_PAIN, 'pain_out_of_range')),
-  note: noteSchema,
-  importId: importIdSchema,
-});
+export const shotSchema = medicationChoiceSchema.and(
+  z.object({
+    id: idSchema,
+    doseMg: doseMgSchema,
+    takenAt: epochMsSchema,
+    ...localPositionFields,
+    site: z.enum(SHOT_SITES),
+    pain: createIntegerSchema(0, MAX_PAIN, 'pain_out_of_range').nullable(),
+    note: noteSchema,
+    importId: importIdSchema,
+  }),
+);
 
 export type Shot = z.infer<typeof shotSchema>;
 
 /** Adds the rule that applies at entry: a shot is at most one hour after `now`. */
 export function createShotEntrySchema(now: Date) {
   const latestEpochMs = now.getTime() + HOUR_MS;
-  return shotSchema.check(
-    z.refine((shot) => shot.takenAt <= latestEpochMs, reportAs('time_in_future', 'takenAt')),
+  return shotSchema.refine(
+    (shot) => shot.takenAt <= latestEpochMs,
+    reportAs('time_in_future', 'takenAt'),
   );
 }

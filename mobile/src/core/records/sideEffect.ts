@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { reportAs } from '../validation';
 import {
@@ -48,10 +48,8 @@ export function isStandardKind(kind: string): kind is StandardSideEffectKind {
 /** Adds the rule that applies at entry: the side effect is not after `now`. */
 export function createSideEffectEntrySchema(now: Date) {
   const latestEpochMs = now.getTime();
-  return sideEffectSchema.check(
-    z.refine(
-      (sideEffect) => sideEffect.occurredAt <= latestEpochMs,
-      reportAs('time_in_future', 'occurredAt'),
-    ),
+  return sideEffectSchema.refine(
+    (sideEffect) => sideEffect.occurredAt <= latestEpochMs,
+    reportAs('time_in_future', 'occurredAt'),
   );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { IsoDate } from '../dates';
 import { reportAs } from '../validation';
@@ -17,28 +17,28 @@ export const MAX_SUPPLY_DOSE_COUNT = 365;
 const MAX_REFILL_LEAD_DAYS = 30;
 
 /** A box of single doses, a multi-dose pen or vial, or a bottle. Doses left derive from shots. */
-export const supplySchema = z.safeExtend(medicationChoiceSchema, {
-  id: idSchema,
-  container: z.enum(SUPPLY_CONTAINERS),
-  doseCount: createIntegerSchema(1, MAX_SUPPLY_DOSE_COUNT, 'dose_count_out_of_range'),
-  /** Shots taken from this instant on can draw from the supply. */
-  countedFrom: epochMsSchema,
-  /** The first use as the user entered it. When null, the first shot drawn is the first use. */
-  openedOn: z.nullable(isoDateSchema),
-  expiresOn: z.nullable(isoDateSchema),
-  /** Null turns the refill reminder off. */
-  refillLeadDays: z.nullable(createIntegerSchema(1, MAX_REFILL_LEAD_DAYS, 'invalid')),
-  createdAt: epochMsSchema,
-});
+export const supplySchema = medicationChoiceSchema.and(
+  z.object({
+    id: idSchema,
+    container: z.enum(SUPPLY_CONTAINERS),
+    doseCount: createIntegerSchema(1, MAX_SUPPLY_DOSE_COUNT, 'dose_count_out_of_range'),
+    /** Shots taken from this instant on can draw from the supply. */
+    countedFrom: epochMsSchema,
+    /** The first use as the user entered it. When null, the first shot drawn is the first use. */
+    openedOn: isoDateSchema.nullable(),
+    expiresOn: isoDateSchema.nullable(),
+    /** Null turns the refill reminder off. */
+    refillLeadDays: createIntegerSchema(1, MAX_REFILL_LEAD_DAYS, 'invalid').nullable(),
+    createdAt: epochMsSchema,
+  }),
+);
 
 export type Supply = z.infer<typeof supplySchema>;
 
 /** Adds the rule that applies at entry: the first use is not after `today`. */
 export function createSupplyEntrySchema(today: IsoDate) {
-  return supplySchema.check(
-    z.refine(
-      ({ openedOn }) => openedOn === null || openedOn <= today,
-      reportAs('date_in_future', 'openedOn'),
-    ),
+  return supplySchema.refine(
+    ({ openedOn }) => openedOn === null || openedOn <= today,
+    reportAs('date_in_future', 'openedOn'),
   );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { epochMsSchema, idSchema } from './fields';
 
@@ -9,7 +9,7 @@ export const MAX_QUESTION_LENGTH = 160;
 /** A question that the user wants to ask their provider. */
 export const visitQuestionSchema = z.object({
   id: idSchema,
-  text: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_QUESTION_LENGTH)),
+  text: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
   createdAt: epochMsSchema,
 });
 

@@ -1,7 +1,7 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 
-import { toLocalDate, toLocalTime } from '@/core/dates';
 import type { Manifest } from '@/core/backup/manifest';
+import { toLocalDate, toLocalTime } from '@/core/dates';
 import { countRecords } from '@/db/tableRepository';
 import { AppText, Caption } from '@/design/AppText';
 import { Banner } from '@/design/Banner';

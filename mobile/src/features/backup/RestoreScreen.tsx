@@ -28,15 +28,15 @@ function FailureBanner({ failure }: { failure: RestoreFailure }) {
   );
 }
 
-/** On a new phone, Today exists only after the root navigator has rendered with the profile. */
+/** On a new phone, onboarding leaves the stack only after the navigator renders with the profile. */
 function useReturnToToday(isRequested: boolean): void {
-  const hasMainRoute = useNavigationState(({ routeNames }) => routeNames.includes('(main)'));
+  const isOnboarding = useNavigationState(({ routeNames }) => routeNames.includes('onboarding'));
   useEffect(() => {
-    if (!isRequested || !hasMainRoute) return;
+    if (!isRequested || isOnboarding) return;
     // The first call closes this screen in the root stack, the second those in the main stack.
     if (router.canGoBack()) router.dismissAll();
     router.dismissTo('/');
-  }, [isRequested, hasMainRoute]);
+  }, [isRequested, isOnboarding]);
 }
 
 export function RestoreScreen() {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { BackupError } from '@/core/backup/backupError';
 import {
@@ -46,7 +46,7 @@ export async function openBackupReader(source: ByteSource): Promise<BackupReader
         const expectedLength = Math.min(ROWS_PER_PAGE, rowCount - offset);
         // The length is checked first, so that an oversized page is refused without validating it.
         const hasExpectedLength = Array.isArray(page) && page.length === expectedLength;
-        const rows = hasExpectedLength && z.safeParse(pageSchema, page).data;
+        const rows = hasExpectedLength && pageSchema.safeParse(page).data;
         if (!rows) {
           throw new BackupError('corrupt', `${entryName} is not ${expectedLength} valid rows`);
         }

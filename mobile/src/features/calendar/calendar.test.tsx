@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   buildMetric,
   buildProfile,
@@ -7,7 +9,6 @@ import {
 } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { enterText, press, setAppState } from '@dev/testing/userActions';
-import { screen } from '@testing-library/react-native';
 
 const DATE = '2027-01-07';
 const DAY_NAME = 'Thursday, January 7';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
-import { buildStoredData, readStoredData } from '@dev/testing/storedData';
 import { renderAppWithData } from '@dev/testing/renderAppWithData';
+import { buildStoredData, readStoredData } from '@dev/testing/storedData';
 import { enterText, press } from '@dev/testing/userActions';
 
 const data = buildStoredData('current');

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { ValidationError, type FieldErrors } from '@/core/validation';
 import { navigateBack } from '@/design/navigateBack';
@@ -47,7 +47,8 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
 
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
-    validate: (values) => options.validate(values) as FormikErrors<Values>,
+    validate: (values) => options.validate(values),
+    validateOnChange: false,
     onSubmit: options.save,
   });
   const close = useDiscardGuard(formik.dirty);
@@ -69,14 +70,22 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
     isSubmitLockedRef.current = false;
   }
 
-  const { setValues } = formik;
+  const { setFieldValue, validateForm, values, submitCount } = formik;
   const updateValues = useCallback(
-    (changes: Partial<Values>) => void setValues((values) => ({ ...values, ...changes })),
-    [setValues],
+    (changes: Partial<Values>) => {
+      for (const [name, value] of Object.entries(changes)) void setFieldValue(name, value);
+    },
+    [setFieldValue],
   );
 
+  // Errors show only after a submit, so typing before one validates nothing.
+  const revalidate = useEffectEvent(() => {
+    if (submitCount > 0) void validateForm();
+  });
+  useEffect(() => revalidate(), [values]);
+
   return {
-    values: formik.values,
+    values,
     /** Has a stable identity, so memoized fields can depend on it. */
     updateValues,
     /** Returns the message for a field of the validated record, after the first submit. */

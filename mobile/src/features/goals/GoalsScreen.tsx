@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { safeParse } from 'zod/mini';
 
 import { weightKgSchema } from '@/core/records/fields';
 import { goalSchema } from '@/core/records/goal';
@@ -31,7 +30,7 @@ function GoalsForm({ goals }: { goals: Goals }) {
     validate: (values) => getFieldErrors(goalSchema, toGoal(values, createdAt)),
     save: (values) => saveGoal(context, toGoal(values, createdAt)).then(() => true),
   });
-  const validTargetKg = safeParse(weightKgSchema, form.values.targetWeight.weightKg).data;
+  const validTargetKg = weightKgSchema.safeParse(form.values.targetWeight.weightKg).data;
 
   return (
     <FormScreen title={goalsText.title} form={form} saveLabel={goalsText.save}>

@@ -1,13 +1,13 @@
-import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
-import { AMBIGUOUS_WEIGHTS_CSV, SHOTSY_CSV } from '@dev/testing/importFiles';
-import { renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { ALL_DATES } from '@/core/dates';
 import { findProfile } from '@/db/profileRepository';
 import { countShots } from '@/db/shotRepository';
 import { listWeights } from '@/db/weightRepository';
+import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
+import { AMBIGUOUS_WEIGHTS_CSV, SHOTSY_CSV } from '@dev/testing/importFiles';
+import { renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
+import { press } from '@dev/testing/userActions';
 
 async function chooseFile(app: TestApp, text: string) {
   const document = createFakeDocument('history.csv', text);

@@ -1,7 +1,3 @@
-import { generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
-import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
-import { createTestContext, type TestContext } from '@dev/testing/testContext';
-import { setTimeZone } from '@dev/testing/timeZones';
 import Papa from 'papaparse';
 
 import { CSV_COLUMNS, toMetricRow, toShotRow, toSideEffectRow } from '@/core/csvFormat';
@@ -12,6 +8,10 @@ import { findProfile } from '@/db/profileRepository';
 import { listShots, upsertShot } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
 import { listWeights } from '@/db/weightRepository';
+import { generateShotsyCsv, SHOTSY_CSV } from '@dev/testing/importFiles';
+import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
+import { createTestContext, type TestContext } from '@dev/testing/testContext';
+import { setTimeZone } from '@dev/testing/timeZones';
 
 import { applyImport, undoImport } from './importOperations';
 import { loadLastImport } from './loadLastImport';

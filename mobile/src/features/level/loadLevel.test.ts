@@ -1,10 +1,9 @@
-import { openTestDatabase } from '@dev/testing/nodeConnection';
-import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
-
 import { toLocalInstant } from '@/core/dates';
 import type { Shot } from '@/core/records/shot';
 import { upsertProfile } from '@/db/profileRepository';
 import { upsertShot } from '@/db/shotRepository';
+import { openTestDatabase } from '@dev/testing/nodeConnection';
+import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 
 import { loadLevel } from './loadLevel';
 

@@ -1,10 +1,10 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listMetricEntries } from '@/db/metricRepository';
 import { buildMetric, buildProfile } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { GERMAN_LOCALE } from '@dev/testing/testServices';
 import { enterText, pickDate, press } from '@dev/testing/userActions';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { listMetricEntries } from '@/db/metricRepository';
 
 import { TICK_SPACING } from './RulerScale';
 

@@ -1,7 +1,6 @@
+import { listMetricEntries } from '@/db/metricRepository';
 import { buildMetric } from '@dev/testing/records';
 import { createTestContext, type TestContext } from '@dev/testing/testContext';
-
-import { listMetricEntries } from '@/db/metricRepository';
 
 import { loadLatestWeight } from './loadLatestWeight';
 import { loadWeightDay } from './loadMetricDay';

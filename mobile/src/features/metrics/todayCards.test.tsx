@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildMetric, buildProfile } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { enterText, press } from '@dev/testing/userActions';
-import { screen } from '@testing-library/react-native';
 
 const TODAY = '2027-01-11';
 

@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { Photo } from '@/core/records/photo';
+import { listPhotos } from '@/db/photoRepository';
 import { EMPTY_JPEG_BYTES } from '@dev/fakes/fakePhotoPicker';
 import { buildMetric } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { enterText, pickDate, press } from '@dev/testing/userActions';
-
-import type { Photo } from '@/core/records/photo';
-import { listPhotos } from '@/db/photoRepository';
 
 const url = '/progress?section=photos';
 

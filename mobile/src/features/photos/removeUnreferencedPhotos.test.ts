@@ -1,8 +1,7 @@
+import { upsertPhoto } from '@/db/photoRepository';
 import { EMPTY_JPEG_BYTES } from '@dev/fakes/fakePhotoPicker';
 import { buildPhotoRow } from '@dev/testing/storedData';
 import { createTestContext } from '@dev/testing/testContext';
-
-import { upsertPhoto } from '@/db/photoRepository';
 
 import { removeUnreferencedPhotos } from './removeUnreferencedPhotos';
 

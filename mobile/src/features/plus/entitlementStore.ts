@@ -1,4 +1,3 @@
-import { safeParse } from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -38,7 +37,7 @@ interface EntitlementDependencies {
 async function readCache(keyValueStore: KeyValueStore): Promise<Entitlement> {
   try {
     const text = await keyValueStore.getItem(ENTITLEMENT_CACHE_KEY);
-    return safeParse(cachedEntitlementSchema, JSON.parse(text ?? 'null')).data ?? NO_ENTITLEMENT;
+    return cachedEntitlementSchema.safeParse(JSON.parse(text ?? 'null')).data ?? NO_ENTITLEMENT;
   } catch {
     return NO_ENTITLEMENT;
   }

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { weightKgSchema } from '@/core/records/fields';
 import { getFieldErrors, type FieldErrors } from '@/core/validation';
 
-const startWeightSchema = z.object({ startWeightKg: z.nullable(weightKgSchema) });
+const startWeightSchema = z.object({ startWeightKg: weightKgSchema.nullable() });
 
 export function validateStartWeight(startWeightKg: number | null): FieldErrors {
   return getFieldErrors(startWeightSchema, { startWeightKg });

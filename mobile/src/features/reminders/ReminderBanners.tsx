@@ -3,14 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/design/Banner';
+import { updateProfile } from '@/features/profile/updateProfile';
+import { runAction, showUndoToast } from '@/features/runtime/actions';
+import type { AppContext } from '@/features/runtime/appContext';
+import { useAppContext } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
 import { commonText } from '@/i18n/common';
 import { remindersText } from '@/i18n/reminders';
 
-import { updateProfile } from '../profile/updateProfile';
-import { runAction, showUndoToast } from '../runtime/actions';
-import type { AppContext } from '../runtime/appContext';
-import { useAppContext } from '../runtime/useAppContext';
-import { useProfile } from '../runtime/useProfile';
 import { rescheduleReminders } from './rescheduleReminders';
 
 async function requestPermission(context: AppContext): Promise<void> {

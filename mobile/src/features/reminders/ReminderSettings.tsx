@@ -5,13 +5,12 @@ import { Column } from '@/design/layout';
 import { ListCard, SwitchRow } from '@/design/List';
 import { Stepper } from '@/design/Stepper';
 import { spacing } from '@/design/tokens';
+import { TimeField } from '@/features/forms/DateTimeFields';
+import { updateProfile } from '@/features/profile/updateProfile';
+import { runAction } from '@/features/runtime/actions';
+import { useAppContext } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
 import { remindersText } from '@/i18n/reminders';
-
-import { TimeField } from '../forms/DateTimeFields';
-import { updateProfile } from '../profile/updateProfile';
-import { runAction } from '../runtime/actions';
-import { useAppContext } from '../runtime/useAppContext';
-import { useProfile } from '../runtime/useProfile';
 
 const text = remindersText.settings;
 const LEAD_PRESET_HOURS = [0, 12, 24, 48];

@@ -3,11 +3,11 @@ import { getMedicationName } from '@/core/records/medication';
 import type { Profile } from '@/core/records/profile';
 import { planReminders, REMINDER_HORIZON_DAYS, type PlannedReminder } from '@/core/reminders';
 import { listDueDates, type Schedule } from '@/core/schedule';
+import type { SupplySummary } from '@/features/supply/loadSupplyOverview';
 import type { Formatter } from '@/i18n/formatter';
 import { doseNouns } from '@/i18n/names';
 import { remindersText } from '@/i18n/reminders';
 
-import type { SupplySummary } from '../supply/loadSupplyOverview';
 import { createNotificationId } from './notificationId';
 
 const text = remindersText.notification;

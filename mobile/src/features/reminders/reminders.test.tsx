@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { NotificationPermission } from '@/services/notifier';
 import { buildProfile, buildShot } from '@dev/testing/records';
 import { flushUpdates, renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
 import { listReminderTimes } from '@dev/testing/schedules';
 import type { TestOptions } from '@dev/testing/testContext';
 import { setTimeZone } from '@dev/testing/timeZones';
 import { pickDate, pickTime, press, setAppState, setSwitch } from '@dev/testing/userActions';
-
-import type { NotificationPermission } from '@/services/notifier';
 
 /** Starts on January 11 at 10:00, by default after a shot on January 7. */
 function renderWithShot(options: TestOptions & { url?: string } = {}): Promise<TestApp> {

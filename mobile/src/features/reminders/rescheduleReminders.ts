@@ -1,11 +1,11 @@
 import { toLocalDate, type IsoDate } from '@/core/dates';
 import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
+import type { AppContext } from '@/features/runtime/appContext';
+import { loadSchedule } from '@/features/schedule/loadSchedule';
+import { summarizeSupply } from '@/features/supply/loadSupplyOverview';
+import { loadSupplyUsages } from '@/features/supply/loadSupplyUsages';
 
-import type { AppContext } from '../runtime/appContext';
-import { loadSchedule } from '../schedule/loadSchedule';
-import { summarizeSupply } from '../supply/loadSupplyOverview';
-import { loadSupplyUsages } from '../supply/loadSupplyUsages';
 import { buildNotifications, type ReminderSources } from './buildNotifications';
 
 type ReminderContext = Pick<

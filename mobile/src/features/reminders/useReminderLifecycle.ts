@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAppContext } from '../runtime/useAppContext';
-import { useForeground } from '../runtime/useForeground';
+import { useAppContext } from '@/features/runtime/useAppContext';
+import { useForeground } from '@/features/runtime/useForeground';
+
 import { getNotificationRoute } from './notificationId';
 import { rescheduleReminders } from './rescheduleReminders';
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_QUESTION_COUNT, MAX_QUESTION_LENGTH } from '@/core/records/visitQuestion';
+import { upsertVisitQuestion } from '@/db/visitQuestionRepository';
 import { buildMetric, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { renderApp, restartApp } from '@dev/testing/renderApp';
 import { enterText, press } from '@dev/testing/userActions';
-
-import { MAX_QUESTION_COUNT, MAX_QUESTION_LENGTH } from '@/core/records/visitQuestion';
-import { upsertVisitQuestion } from '@/db/visitQuestionRepository';
 
 const url = '/report';
 const QUESTION = 'Is this much nausea normal?';

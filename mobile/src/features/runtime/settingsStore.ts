@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/services/keyValueStore';
@@ -10,7 +10,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 const settingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   isAppLockEnabled: z.boolean(),
-  lastBackupAt: z.nullable(z.number()),
+  lastBackupAt: z.number().nullable(),
   hasInsightConsent: z.boolean(),
 });
 

@@ -8,12 +8,12 @@ import { Column, Row } from '@/design/layout';
 import { doseStyles } from '@/design/recordStyles';
 import { BRAND_AMBER, type Theme } from '@/design/theme';
 import { useTheme } from '@/design/useTheme';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
 import { commonText } from '@/i18n/common';
 import { doseNouns } from '@/i18n/names';
 import { scheduleText } from '@/i18n/schedule';
 
-import { useAppContext, useToday } from '../runtime/useAppContext';
-import { useProfile } from '../runtime/useProfile';
 import { CountdownRing } from './CountdownRing';
 import { describeSchedule } from './describeSchedule';
 import { MedicationLine } from './MedicationLine';

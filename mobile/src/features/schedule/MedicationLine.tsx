@@ -1,8 +1,7 @@
 import { getMedicationName, type MedicationChoice } from '@/core/records/medication';
 import { AppText } from '@/design/AppText';
 import { Row } from '@/design/layout';
-
-import { DoseBadge } from '../shots/DoseBadge';
+import { DoseBadge } from '@/features/shots/DoseBadge';
 
 interface MedicationLineProps {
   medication: MedicationChoice;

@@ -10,10 +10,10 @@ import { Card } from '@/design/Card';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
 import { spacing } from '@/design/tokens';
+import { runAction } from '@/features/runtime/actions';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { missedDoseText } from '@/i18n/missedDose';
 
-import { runAction } from '../runtime/actions';
-import { useAppContext, useToday } from '../runtime/useAppContext';
 import { skipDose } from './skipDose';
 import { useSchedule } from './useSchedule';
 

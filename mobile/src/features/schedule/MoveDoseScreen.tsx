@@ -8,14 +8,14 @@ import { ChipGroup } from '@/design/Chip';
 import { Column } from '@/design/layout';
 import { ListCard } from '@/design/List';
 import { spacing } from '@/design/tokens';
+import { DateField } from '@/features/forms/DateTimeFields';
+import { FormLoader, FormScreen } from '@/features/forms/FormScreen';
+import { useForm } from '@/features/forms/useForm';
+import { updateProfile } from '@/features/profile/updateProfile';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { scheduleText } from '@/i18n/schedule';
 
-import { DateField } from '../forms/DateTimeFields';
-import { FormLoader, FormScreen } from '../forms/FormScreen';
-import { useForm } from '../forms/useForm';
-import { updateProfile } from '../profile/updateProfile';
-import { useAppContext, useToday } from '../runtime/useAppContext';
-import { useRecordQuery } from '../runtime/useRecordQuery';
 import { loadSchedule } from './loadSchedule';
 
 const text = scheduleText.move;

@@ -15,10 +15,10 @@ import { QueryView } from '@/design/QueryView';
 import { doseStyles } from '@/design/recordStyles';
 import { spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useProfile } from '@/features/runtime/useProfile';
 import { doseNouns } from '@/i18n/names';
 import { scheduleText } from '@/i18n/schedule';
 
-import { useProfile } from '../runtime/useProfile';
 import { Countdown } from './Countdown';
 import { MedicationLine } from './MedicationLine';
 import { useSchedule } from './useSchedule';

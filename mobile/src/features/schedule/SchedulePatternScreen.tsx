@@ -17,13 +17,13 @@ import { FieldError } from '@/design/TextField';
 import { spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 import { useTheme } from '@/design/useTheme';
+import { FormScreen } from '@/features/forms/FormScreen';
+import { useForm, type Form } from '@/features/forms/useForm';
+import { IntervalCard } from '@/features/medication/IntervalCard';
+import { useAppContext } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
 import { scheduleText } from '@/i18n/schedule';
 
-import { FormScreen } from '../forms/FormScreen';
-import { useForm, type Form } from '../forms/useForm';
-import { IntervalCard } from '../medication/IntervalCard';
-import { useAppContext } from '../runtime/useAppContext';
-import { useProfile } from '../runtime/useProfile';
 import { formatWeekday, listWeekdays } from './describeSchedule';
 import { getPatternErrors, saveSchedulePattern, type SchedulePattern } from './saveSchedulePattern';
 

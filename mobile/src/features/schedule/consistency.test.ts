@@ -1,18 +1,17 @@
 import fc from 'fast-check';
 
+import { addDays, HOUR_MS, toLocalDate, toLocalInstant } from '@/core/dates';
+import { predictNextShot } from '@/core/prediction';
+import type { Shot } from '@/core/records/shot';
+import { upsertSupply } from '@/db/supplyRepository';
+import { rescheduleReminders } from '@/features/reminders/rescheduleReminders';
+import { deleteShot, saveShot } from '@/features/shots/shotOperations';
+import { loadSupplyUsages } from '@/features/supply/loadSupplyUsages';
 import { buildShot } from '@dev/testing/records';
 import { buildSupply, listReminderTimes } from '@dev/testing/schedules';
 import { createTestContext, type TestContext } from '@dev/testing/testContext';
 import { setTimeZone, TIME_ZONES } from '@dev/testing/timeZones';
 
-import { addDays, HOUR_MS, toLocalDate, toLocalInstant } from '@/core/dates';
-import { predictNextShot } from '@/core/prediction';
-import type { Shot } from '@/core/records/shot';
-import { upsertSupply } from '@/db/supplyRepository';
-
-import { rescheduleReminders } from '../reminders/rescheduleReminders';
-import { deleteShot, saveShot } from '../shots/shotOperations';
-import { loadSupplyUsages } from '../supply/loadSupplyUsages';
 import { loadSchedule } from './loadSchedule';
 
 const SUPPLY_DOSE_COUNT = 30;

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { countShots } from '@/db/shotRepository';
 import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildDateSeries, listReminderTimes } from '@dev/testing/schedules';
 import { press, setAppState } from '@dev/testing/userActions';
-
-import { countShots } from '@/db/shotRepository';
 
 function buildShots(firstDate: string, gaps: number[]) {
   return buildDateSeries(firstDate, gaps).map((date) => buildShot(date));

@@ -2,11 +2,10 @@ import { findCatalogMedication } from '@/core/catalog/catalog';
 import { addDays, DAYS_PER_WEEK } from '@/core/dates';
 import { matchesFrequency } from '@/core/missedDose';
 import type { Schedule } from '@/core/schedule';
+import type { AppContext } from '@/features/runtime/appContext';
 import type { DateStyle } from '@/i18n/dateFormatter';
 import type { Formatter } from '@/i18n/formatter';
 import { scheduleText } from '@/i18n/schedule';
-
-import type { AppContext } from '../runtime/appContext';
 
 type LocaleContext = Pick<AppContext, 'formatter' | 'locale'>;
 

@@ -1,7 +1,3 @@
-import { openTestDatabase } from '@dev/testing/nodeConnection';
-import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
-import { buildDateSeries, buildSkippedDose } from '@dev/testing/schedules';
-
 import { listDates } from '@/core/dates';
 import type { Profile } from '@/core/records/profile';
 import type { Shot } from '@/core/records/shot';
@@ -9,6 +5,9 @@ import type { SkippedDose } from '@/core/records/skippedDose';
 import { upsertProfile } from '@/db/profileRepository';
 import { upsertShot } from '@/db/shotRepository';
 import { insertSkippedDose } from '@/db/skippedDoseRepository';
+import { openTestDatabase } from '@dev/testing/nodeConnection';
+import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
+import { buildDateSeries, buildSkippedDose } from '@dev/testing/schedules';
 
 import { loadSchedule } from './loadSchedule';
 

@@ -1,9 +1,9 @@
 import { applyInterval, type Profile } from '@/core/records/profile';
 import { ValidationError, type FieldErrors } from '@/core/validation';
 import type { Db } from '@/db/database';
+import { updateProfile } from '@/features/profile/updateProfile';
+import type { AppContext } from '@/features/runtime/appContext';
 
-import { updateProfile } from '../profile/updateProfile';
-import type { AppContext } from '../runtime/appContext';
 import { loadSchedule } from './loadSchedule';
 
 export type SchedulePattern = Pick<Profile, 'scheduleMode' | 'intervalDays' | 'scheduleWeekdays'>;

@@ -3,12 +3,12 @@ import { skippedDoseSchema } from '@/core/records/skippedDose';
 import { getSkipDate, type Schedule } from '@/core/schedule';
 import { validateRecord } from '@/core/validation';
 import { deleteSkippedDoseById, insertSkippedDose } from '@/db/skippedDoseRepository';
+import { rescheduleReminders } from '@/features/reminders/rescheduleReminders';
+import { showUndoToast } from '@/features/runtime/actions';
+import type { AppContext } from '@/features/runtime/appContext';
+import { refreshRecords } from '@/features/runtime/refreshRecords';
 import { scheduleText } from '@/i18n/schedule';
 
-import { rescheduleReminders } from '../reminders/rescheduleReminders';
-import { showUndoToast } from '../runtime/actions';
-import type { AppContext } from '../runtime/appContext';
-import { refreshRecords } from '../runtime/refreshRecords';
 import { loadSchedule } from './loadSchedule';
 
 async function runSkipEffects(context: AppContext): Promise<void> {

@@ -1,4 +1,5 @@
-import { useRecordQuery } from '../runtime/useRecordQuery';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+
 import { loadSchedule } from './loadSchedule';
 
 export function useSchedule() {

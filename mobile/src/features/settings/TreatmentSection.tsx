@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import List from 'lucide-react-native/icons/list';
 import Package from 'lucide-react-native/icons/package';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
@@ -50,6 +51,14 @@ export function TreatmentSection() {
           title={shotsText.history.title(doseForm)}
           onPress={() => router.push('/shots')}
         />
+        {medication && (
+          <ListRow
+            icon={ChartSpline}
+            accent="violet"
+            title={text.level}
+            onPress={() => router.push('/level')}
+          />
+        )}
         <ListRow
           icon={Package}
           accent="teal"

@@ -1,6 +1,7 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 
 import { useReminderLifecycle } from '@/features/reminders/useReminderLifecycle';
+import { useHasProfile } from '@/features/runtime/useProfile';
 
 import { useStackOptions } from './useStackOptions';
 
@@ -15,7 +16,7 @@ function isModalRoute(routeName: string): boolean {
  * Forms slide up as ordinary stack screens. A native modal presentation would draw above the
  * toasts, the dialogs and the app lock on iOS.
  */
-export function MainLayout() {
+function MainStack() {
   const stackOptions = useStackOptions();
   useReminderLifecycle();
   return (
@@ -28,4 +29,8 @@ export function MainLayout() {
       <Stack.Screen name="(tabs)" />
     </Stack>
   );
+}
+
+export function MainLayout() {
+  return useHasProfile() ? <MainStack /> : <Redirect href="/onboarding" />;
 }

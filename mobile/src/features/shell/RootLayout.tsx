@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { DialogHost } from '@/design/DialogHost';
 import { ToastHost } from '@/design/ToastHost';
 import { AppLockGate } from '@/features/appLock/AppLockGate';
+import { removeUnreferencedPhotos } from '@/features/photos/removeUnreferencedPhotos';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useForeground } from '@/features/runtime/useForeground';
 import { useHasProfile } from '@/features/runtime/useProfile';
@@ -14,15 +15,26 @@ import { FailureScreen } from './FailureScreen';
 import { useDayTracking } from './useDayTracking';
 import { useStackOptions } from './useStackOptions';
 
+/** Long enough for Today to load first. */
+const PHOTO_CLEANUP_DELAY_MS = 10_000;
+
 /** A component of its own, so that its updates do not render the navigator again. */
 function AppLifecycle() {
-  const { entitlementStore } = useAppContext();
+  const context = useAppContext();
+  const { entitlementStore } = context;
   useDayTracking();
   useForeground(() => void entitlementStore.getState().refresh());
   useEffect(() => {
     hideSplashScreen();
     void entitlementStore.getState().refresh();
   }, [entitlementStore]);
+
+  // An exit during a restore or a deletion leaves photo files. The next launch retries a failure.
+  useEffect(() => {
+    const removeFiles = () => void removeUnreferencedPhotos(context).catch(() => undefined);
+    const timer = setTimeout(removeFiles, PHOTO_CLEANUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [context]);
   return null;
 }
 
@@ -33,11 +45,9 @@ export function RootLayout() {
     <AppLockGate>
       <AppLifecycle />
       <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={hasProfile}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
+        <Stack.Screen name="(main)" />
         <Stack.Protected guard={!hasProfile}>
-          <Stack.Screen name="onboarding" />
+          <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
       <ToastHost store={toastStore} />

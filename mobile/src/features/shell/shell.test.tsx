@@ -50,3 +50,11 @@ it('leads back to Today from an unknown link', async () => {
 
   expect(app.getPathname()).toBe('/');
 });
+
+it('leads back to onboarding from a page that a link opened on a fresh install', async () => {
+  const app = await renderApp({ profile: null, url: '/privacy' });
+
+  await press('Back');
+
+  expect(app.getPathname()).toBe('/onboarding');
+});

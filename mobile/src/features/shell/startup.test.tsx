@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildShot } from '@dev/testing/records';
 import { flushUpdates, mountApp, renderApp } from '@dev/testing/renderApp';
@@ -58,4 +58,14 @@ it('keeps the valid settings when one value is corrupt', async () => {
   });
 
   expect(app.settingsStore.getState()).toMatchObject({ theme: 'system', hasInsightConsent: true });
+});
+
+it('removes a photo file that an interrupted operation left behind', async () => {
+  const app = await renderApp({
+    configure: ({ photoStore }) => photoStore.files.set('staged.jpg', new Uint8Array(1)),
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(app.photoStore.files.size).toBe(0);
 });

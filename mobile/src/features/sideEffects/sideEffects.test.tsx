@@ -1,11 +1,11 @@
-import { buildSideEffect } from '@dev/testing/records';
-import { renderApp, type TestApp } from '@dev/testing/renderApp';
-import { setTimeZone } from '@dev/testing/timeZones';
-import { enterText, pickTime, press, setAppState } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { ALL_DATES } from '@/core/dates';
 import { listSideEffects } from '@/db/sideEffectRepository';
+import { buildSideEffect } from '@dev/testing/records';
+import { renderApp, type TestApp } from '@dev/testing/renderApp';
+import { setTimeZone } from '@dev/testing/timeZones';
+import { enterText, pickTime, press, setAppState } from '@dev/testing/userActions';
 
 const TODAY = '2027-01-11';
 const FORM_URL = '/log/side-effect';

@@ -15,13 +15,13 @@ import { ListCard, SwitchRow } from '@/design/List';
 import { doseStyles } from '@/design/recordStyles';
 import { NumberField } from '@/design/TextField';
 import { spacing } from '@/design/tokens';
+import { DateField } from '@/features/forms/DateTimeFields';
+import { FormLoader, FormScreen } from '@/features/forms/FormScreen';
+import { useForm, type Form } from '@/features/forms/useForm';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { supplyText } from '@/i18n/supply';
 
-import { DateField } from '../forms/DateTimeFields';
-import { FormLoader, FormScreen } from '../forms/FormScreen';
-import { useForm, type Form } from '../forms/useForm';
-import { useAppContext, useToday } from '../runtime/useAppContext';
-import { useRecordQuery } from '../runtime/useRecordQuery';
 import { loadSupplyDraft, type SupplyDraft } from './loadSupplyDraft';
 import { deleteSupply, saveSupply } from './supplyOperations';
 

@@ -21,11 +21,11 @@ import { QueryView } from '@/design/QueryView';
 import { Screen } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
 import type { AccentName } from '@/design/theme';
+import { useFormatter, useToday } from '@/features/runtime/useAppContext';
+import { useProfile } from '@/features/runtime/useProfile';
 import { scheduleText } from '@/i18n/schedule';
 import { supplyText } from '@/i18n/supply';
 
-import { useFormatter, useToday } from '../runtime/useAppContext';
-import { useProfile } from '../runtime/useProfile';
 import type { SupplyOverview } from './loadSupplyOverview';
 import { SupplyTotals } from './SupplyTotals';
 import { useSupplyOverview } from './useSupplyOverview';

@@ -6,10 +6,10 @@ import { Badge } from '@/design/Badge';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
 import { useTheme } from '@/design/useTheme';
+import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { doseNouns } from '@/i18n/names';
 import { supplyText } from '@/i18n/supply';
 
-import { useFormatter, useToday } from '../runtime/useAppContext';
 import type { SupplySummary } from './loadSupplyOverview';
 
 /** The doses left of the current medication and when they run out. */

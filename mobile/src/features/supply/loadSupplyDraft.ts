@@ -3,8 +3,7 @@ import type { Supply, SupplyContainer } from '@/core/records/supply';
 import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
 import { listSupplies } from '@/db/supplyRepository';
-
-import type { AppContext } from '../runtime/appContext';
+import type { AppContext } from '@/features/runtime/appContext';
 
 const DEFAULT_REFILL_LEAD_DAYS = 7;
 

@@ -4,8 +4,8 @@ import type { Schedule } from '@/core/schedule';
 import { countUsableDoses, findRunOutDate, type SupplyUsage } from '@/core/supplyUsage';
 import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
+import { loadSchedule } from '@/features/schedule/loadSchedule';
 
-import { loadSchedule } from '../schedule/loadSchedule';
 import { loadSupplyUsages } from './loadSupplyUsages';
 
 /** The totals over the supplies of the current medication. */

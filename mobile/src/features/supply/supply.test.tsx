@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Supply } from '@/core/records/supply';
+import { upsertSupply } from '@/db/supplyRepository';
 import { buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildSupply, listReminderTimes } from '@dev/testing/schedules';
 import { enterText, pickDate, press, setSwitch } from '@dev/testing/userActions';
-
-import type { Supply } from '@/core/records/supply';
-import { upsertSupply } from '@/db/supplyRepository';
 
 const BOX_COUNT_LABEL = 'Pens, vials or syringes in the box';
 

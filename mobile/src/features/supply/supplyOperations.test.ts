@@ -1,13 +1,12 @@
-import { buildShot } from '@dev/testing/records';
-import { buildSupply } from '@dev/testing/schedules';
-import { createTestContext, type TestContext } from '@dev/testing/testContext';
-
 import type { Shot } from '@/core/records/shot';
 import type { Supply } from '@/core/records/supply';
 import { insertRows } from '@/db/insertRows';
 import { supplyTable } from '@/db/schema/supplies';
+import { deleteShot, saveShot } from '@/features/shots/shotOperations';
+import { buildShot } from '@dev/testing/records';
+import { buildSupply } from '@dev/testing/schedules';
+import { createTestContext, type TestContext } from '@dev/testing/testContext';
 
-import { deleteShot, saveShot } from '../shots/shotOperations';
 import { loadSupplyUsages } from './loadSupplyUsages';
 import { deleteSupply, saveSupply } from './supplyOperations';
 

@@ -5,12 +5,12 @@ import { validateRecord } from '@/core/validation';
 import type { Db } from '@/db/database';
 import { findNewestShot } from '@/db/shotRepository';
 import { deleteSupplyById, findSupplyById, upsertSupply } from '@/db/supplyRepository';
+import { rescheduleReminders } from '@/features/reminders/rescheduleReminders';
+import { showUndoToast } from '@/features/runtime/actions';
+import type { AppContext } from '@/features/runtime/appContext';
+import { refreshRecords } from '@/features/runtime/refreshRecords';
 import { supplyText } from '@/i18n/supply';
 
-import { rescheduleReminders } from '../reminders/rescheduleReminders';
-import { showUndoToast } from '../runtime/actions';
-import type { AppContext } from '../runtime/appContext';
-import { refreshRecords } from '../runtime/refreshRecords';
 import { loadSupplyUsages } from './loadSupplyUsages';
 
 async function writeSupplies(context: AppContext, task: (db: Db) => Promise<void>): Promise<void> {

@@ -1,5 +1,6 @@
-import { useToday } from '../runtime/useAppContext';
-import { useRecordQuery } from '../runtime/useRecordQuery';
+import { useToday } from '@/features/runtime/useAppContext';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+
 import { loadSupplyOverview } from './loadSupplyOverview';
 
 export function useSupplyOverview() {

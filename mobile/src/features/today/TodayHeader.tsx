@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { countDaysBetween, DAYS_PER_WEEK } from '@/core/dates';
+import { getTreatmentWeek } from '@/core/treatmentWeek';
 import { findFirstShot } from '@/db/shotRepository';
 import { AppText } from '@/design/AppText';
 import { IconButton } from '@/design/IconButton';
@@ -21,8 +21,7 @@ export function TodayHeader() {
 
   const captionParts = [formatDate(today, 'longWeekdayMonthDay')];
   if (firstShot) {
-    const elapsedDays = Math.max(0, countDaysBetween(firstShot.localDate, today));
-    captionParts.push(todayText.treatmentWeek(Math.floor(elapsedDays / DAYS_PER_WEEK) + 1));
+    captionParts.push(todayText.treatmentWeek(getTreatmentWeek(firstShot.localDate, today)));
   }
 
   return (
