@@ -24,6 +24,7 @@ const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]
 
 const OVERSIZED_IMPORTS = [
   { name: 'lucide-react-native', message: 'Import one icon.', allowTypeImports: true },
+  { name: 'react-native-gesture-handler', message: 'Use the responder system.' },
   { name: 'zod', message: 'Import zod/v3.' },
   { name: 'zod/mini', message: 'Import zod/v3. Metro cannot drop the locales of zod/mini.' },
 ];
