@@ -57,6 +57,7 @@ CREATE TABLE `profile` (
 	`medication` text,
 	`dose_mg` real,
 	`medication_set_at` integer,
+	`overridden_choice` text,
 	`excluded_sites` text NOT NULL,
 	`interval_days` integer NOT NULL,
 	`history_start_date` text,
