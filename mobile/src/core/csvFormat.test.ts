@@ -1,7 +1,10 @@
+import Papa from 'papaparse';
+
 import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
 import { setTimeZone, TIME_ZONES } from '@dev/testing/timeZones';
 
-import { parseCsvRow, toMetricRow, toShotRow, toSideEffectRow } from './csvFormat';
+import { CSV_COLUMNS, toMetricRow, toShotRow, toSideEffectRow, type CsvRow } from './csvFormat';
+import { parseImportFile } from './import/parseImportFile';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from './records/fields';
 import { toStoredValue } from './units';
 
@@ -14,6 +17,11 @@ function omitIds<Fields>({ id: _id, importId: _importId, ...fields }: Fields & R
 interface RecordIds {
   id: string;
   importId: string | null;
+}
+
+function importRow(row: CsvRow) {
+  const text = Papa.unparse([{ Date: '2027-01-07', ...row }], { columns: [...CSV_COLUMNS] });
+  return parseImportFile(text, { now: new Date('2027-01-11T10:00:00Z') });
 }
 
 it('writes a shot with its wall-clock time and offset', () => {
@@ -39,7 +47,7 @@ it.each(TIME_ZONES)('reads a shot from %s back in another zone', (timeZone) => {
   const shot = buildShot('2027-01-07', { time: '00:15', site: 'arm_r', pain: 3 });
   setTimeZone('Asia/Tokyo');
 
-  expect(parseCsvRow(toShotRow(shot))?.fields).toEqual(omitIds(shot));
+  expect(importRow(toShotRow(shot)).shots).toEqual([omitIds(shot)]);
 });
 
 it('keeps a custom pill apart from the catalog medication of the same name', () => {
@@ -49,13 +57,13 @@ it('keeps a custom pill apart from the catalog medication of the same name', () 
     form: 'oral',
   });
 
-  expect(parseCsvRow(toShotRow(pill))?.fields).toEqual(omitIds(pill));
+  expect(importRow(toShotRow(pill)).shots).toEqual([omitIds(pill)]);
 });
 
 it.each(['food_noise', 'Food noise', '=Dizzy'])('reads the side-effect kind %j back', (kind) => {
   const sideEffect = buildSideEffect('2027-01-07', { kind });
 
-  expect(parseCsvRow(toSideEffectRow(sideEffect))?.fields).toEqual(omitIds(sideEffect));
+  expect(importRow(toSideEffectRow(sideEffect)).sideEffects).toEqual([omitIds(sideEffect)]);
 });
 
 it.each(['=1+1', '+1', '-2 lb', '@home', '\t=1', '=1\nsecond line'])('escapes %j', (note) => {
@@ -63,7 +71,7 @@ it.each(['=1+1', '+1', '-2 lb', '@home', '\t=1', '=1\nsecond line'])('escapes %j
 });
 
 it.each(['=1+1', "'=1+1", "''@x", "'tis fine"])('reads the note %j back', (note) => {
-  expect(parseCsvRow(toShotRow(buildShot('2027-01-07', { note })))?.fields).toMatchObject({ note });
+  expect(importRow(toShotRow(buildShot('2027-01-07', { note }))).shots).toMatchObject([{ note }]);
 });
 
 it('writes a weight entered in pounds as it was typed', () => {
@@ -75,7 +83,7 @@ it('writes a weight entered in pounds as it was typed', () => {
 it.each([MIN_WEIGHT_KG, MAX_WEIGHT_KG])('reads the limit of %d kg back from pounds', (value) => {
   const row = toMetricRow(buildMetric('weight', value, '2027-01-07'), US_UNITS);
 
-  expect(parseCsvRow(row)?.fields).toEqual({ type: 'weight', value, date: '2027-01-07' });
+  expect(importRow(row).metrics).toEqual([{ type: 'weight', value, date: '2027-01-07' }]);
 });
 
 it.each([
@@ -84,5 +92,5 @@ it.each([
   { Record: 'Metric', Name: 'Weight', Value: '80', Unit: 'oz' },
   { Record: 'Shot', Name: 'Zepbound', Value: '25', Unit: 'units' },
 ])('rejects the row %j', (row) => {
-  expect(parseCsvRow(row)).toBeNull();
+  expect(importRow(row)).toMatchObject({ shots: [], metrics: [], skippedRows: [{ rowNumber: 2 }] });
 });

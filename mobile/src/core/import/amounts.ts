@@ -5,8 +5,13 @@ import { normalizeToken } from './cellText';
 
 const JOULES_PER_KCAL = 4184;
 
-const keepValue = (value: number) => value;
-const convertPounds = (value: number) => toStoredValue(value, 'lb');
+function keepValue(value: number): number {
+  return value;
+}
+
+function convertPounds(value: number): number {
+  return toStoredValue(value, 'lb');
+}
 
 /** Each converter returns the metric's stored unit. */
 type UnitTable = [names: string[], convert: (value: number) => number][];

@@ -10,6 +10,15 @@ function createWallClockInstant(date: IsoDate, secondOfDay: number): Date {
   return new Date(toLocalInstant(date, clockTime).getTime() + (secondOfDay % 60) * 1000);
 }
 
+export function createOffsetTimestamp(
+  localDate: IsoDate,
+  secondOfDay: number,
+  utcOffsetMinutes: number,
+): Timestamp {
+  const epochMs = Date.parse(localDate) + secondOfDay * 1000 - utcOffsetMinutes * MINUTE_MS;
+  return { epochMs, utcOffsetMinutes, localDate };
+}
+
 /**
  * Locates a time of the file. A UTC time moves to the phone's zone, and another offset is kept.
  * A date without a time is noon, or `now` on a day whose noon has not come.
@@ -23,9 +32,8 @@ export function resolveTimestamp({ date, time }: FileDateTime, now: Date): Times
   }
   const { secondOfDay, utcOffsetMinutes } = time;
   if (utcOffsetMinutes === null) return createTimestamp(createWallClockInstant(date, secondOfDay));
-  const epochMs = Date.parse(date) + secondOfDay * 1000 - utcOffsetMinutes * MINUTE_MS;
-  if (utcOffsetMinutes === 0) return createTimestamp(new Date(epochMs));
-  return { epochMs, utcOffsetMinutes, localDate: date };
+  const timestamp = createOffsetTimestamp(date, secondOfDay, utcOffsetMinutes);
+  return utcOffsetMinutes === 0 ? createTimestamp(new Date(timestamp.epochMs)) : timestamp;
 }
 
 /** Returns the local date and a key that orders the times of that date. */

@@ -4,6 +4,7 @@ import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
 import { setTimeZone } from '@dev/testing/timeZones';
 
 import { CSV_COLUMNS, toMetricRow, toShotRow, toSideEffectRow } from '../csvFormat';
+import { toStoredValue } from '../units';
 import { parseImportFile } from './parseImportFile';
 
 const now = new Date('2027-01-11T10:00:00Z');
@@ -72,5 +73,34 @@ describe('a Pennant export', () => {
   ])('reports %s as %s', (row, reason) => {
     const result = parseImportFile(`${header}\n${row}`, { now });
     expect(result.skippedRows).toMatchObject([{ rowNumber: 2, reason }]);
+  });
+});
+
+describe('a Pennant export that a spreadsheet has changed', () => {
+  function parseRow(row: string) {
+    return parseImportFile(`${header}\n${row}`, { now });
+  }
+
+  it.each([
+    ['Calories;;1.850;kcal', 1850],
+    ['Water;;1,500;ml', 1500],
+    ['Water;;236,588;ml', 236.588],
+    ['Weight;;88,125;kg', 88.125],
+    ['Weight;;200;lbs', toStoredValue(200, 'lb')],
+  ])('reads %s as %d', (cells, value) => {
+    expect(parseRow(`Metric;2026-10-01;;;${cells};;;;`).metrics).toMatchObject([{ value }]);
+  });
+
+  it('takes the form of a catalog medication from the catalog', () => {
+    expect(parseRow('Shot;2026-10-01;09:00;;Rybelsus;no;7;mg;;;;').shots).toMatchObject([
+      { medicationId: 'rybelsus', form: 'oral' },
+    ]);
+  });
+
+  it('reports a note on a metric, which cannot hold one', () => {
+    expect(parseRow('Metric;2026-10-01;;;Weight;;88;kg;;;;after holiday')).toMatchObject({
+      metrics: [{ value: 88 }],
+      skippedRows: [{ text: 'after holiday', reason: 'note_without_entry' }],
+    });
   });
 });

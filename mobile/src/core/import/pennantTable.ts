@@ -1,85 +1,141 @@
-import { CSV_COLUMNS, parseCsvRow, type CsvRow as PennantRow } from '../csvFormat';
+import { CATALOG, type MedicationForm } from '../catalog/catalog';
+import {
+  CSV_COLUMNS,
+  CUSTOM_MARKER,
+  SITE_LABELS,
+  toLabel,
+  unescapeText,
+  type CsvColumnName,
+} from '../csvFormat';
+import { OTHER_MEDICATION_ID } from '../records/medication';
+import { METRIC_TYPES } from '../records/metric';
+import { SHOT_SITES } from '../records/shot';
+import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
+import type { Timestamp } from '../timestamp';
 import { parseNumberCell } from './amounts';
-import { joinNote, normalizeToken, toLookupKey } from './cellText';
+import { joinNote, toLookupKey } from './cellText';
 import { findColumn, getCell, type Column } from './columns';
 import type { FileDateTime } from './dateCell';
 import type { ValueSource } from './importTypes';
-import { resolveTimestamp } from './localTime';
+import { createOffsetTimestamp, resolveTimestamp } from './localTime';
+import { readMetricCell } from './readMetric';
 import type { RecordCollector } from './recordCollector';
 import { forEachDatedRow } from './rowDates';
 import type { Table, TableFormat } from './table';
 import type { Task } from './task';
-import { formatSecondOfDay, parseTimeCell } from './timeCell';
+import { parseTimeCell, parseUtcOffset } from './timeCell';
 
-type ColumnName = (typeof CSV_COLUMNS)[number];
-type CellReader = (name: ColumnName) => ValueSource;
+interface Row {
+  collector: RecordCollector;
+  cells: Record<CsvColumnName, ValueSource>;
+  dateTime: FileDateTime;
+}
 
-const NUMBER_COLUMNS = ['Value', 'Pain', 'Severity'] as const;
 const IDENTIFYING_KEYS = ['record', 'name', 'value'];
 
-function toSentenceCase(text: string): string {
-  const token = normalizeToken(text);
-  return token.charAt(0).toUpperCase() + token.slice(1).toLowerCase();
+function hasLabel({ text }: ValueSource, label: string): boolean {
+  return text.toLowerCase() === label.toLowerCase();
 }
 
-/** Restores the spelling of the export in the text cells that a spreadsheet may have changed. */
-function normalizeTextCells(readCell: CellReader): PennantRow {
-  const name = readCell('Name').text;
-  const customMarker = readCell('Custom').text;
-  return {
-    Record: toSentenceCase(readCell('Record').text),
-    'Time zone': readCell('Time zone').text.toUpperCase(),
-    Name: customMarker ? name : toSentenceCase(name),
-    Custom: customMarker,
-    Unit: readCell('Unit').text.toLowerCase(),
-    Site: toSentenceCase(readCell('Site').text),
-    Note: joinNote([readCell('Note').text]) ?? '',
-  };
+/** Returns the item that the row names, unless the row marks the name as the user's own. */
+function findNamedItem<Item>(
+  { cells }: Row,
+  items: readonly Item[],
+  getLabel: (item: Item) => string,
+): Item | undefined {
+  if (hasLabel(cells.Custom, CUSTOM_MARKER)) return undefined;
+  return items.find((item) => hasLabel(cells.Name, getLabel(item)));
 }
 
-function readRow(collector: RecordCollector, readCell: CellReader, rowDateTime: FileDateTime) {
-  const row = { ...normalizeTextCells(readCell), Date: rowDateTime.date };
-  for (const name of NUMBER_COLUMNS) {
-    const cell = readCell(name);
-    if (cell.text === '') continue;
-    // Only a step count is large enough for a spreadsheet to group and never has a fraction.
-    const value = parseNumberCell(cell.text, row.Unit === 'steps' ? Infinity : 0);
-    if (value === null) return collector.skipValue(cell, 'unreadable_number');
-    row[name] = String(value);
-  }
-
-  const timeCell = readCell('Time');
-  const time = timeCell.text === '' ? rowDateTime.time : parseTimeCell(timeCell.text);
-  if (!time && timeCell.text !== '') return collector.skipValue(timeCell, 'unreadable_time');
-
-  const text = [row.Name, row.Value, row.Unit, row.Site].filter(Boolean).join(' ');
-  const source = { ...readCell('Record'), columnName: '', text };
-  const record = parseCsvRow({ ...row, Time: time ? formatSecondOfDay(time.secondOfDay) : '' });
-  if (!record) return collector.skipValue(source, 'unreadable_value');
-  if (record.type === 'metric') return collector.addMetric(source, record.fields, 0);
-
-  const { fields } = record;
-  const exportedEpochMs = 'takenAt' in fields ? fields.takenAt : fields.occurredAt;
-  const isZoned = time !== null && row['Time zone'] !== '';
-  if (isZoned && Number.isNaN(exportedEpochMs)) {
-    return collector.skipValue(readCell('Time zone'), 'unreadable_time');
+/** Returns null, and reports the cell, when the time or the zone is unreadable. */
+function readTimestamp({ collector, cells, dateTime }: Row): Timestamp | null {
+  const zoneCell = cells['Time zone'];
+  const time = cells.Time.text === '' ? dateTime.time : parseTimeCell(cells.Time.text);
+  if (!time && cells.Time.text !== '') {
+    collector.skipValue(cells.Time, 'unreadable_time');
+    return null;
   }
   // A row added by hand may lack its time or zone.
-  const { epochMs, ...position } = isZoned
-    ? { epochMs: exportedEpochMs }
-    : resolveTimestamp({ date: row.Date, time }, collector.options.now);
-  if ('takenAt' in fields) collector.addShot(source, { ...fields, ...position, takenAt: epochMs });
-  else collector.addSideEffect(source, { ...fields, ...position, occurredAt: epochMs });
+  if (!time || zoneCell.text === '') {
+    return resolveTimestamp({ date: dateTime.date, time }, collector.options.now);
+  }
+  const offset = parseUtcOffset(zoneCell.text.replace(/^utc/i, ''));
+  if (offset !== null) return createOffsetTimestamp(dateTime.date, time.secondOfDay, offset);
+  collector.skipValue(zoneCell, 'unreadable_time');
+  return null;
+}
+
+/** The result is NaN for text that is not a number, so that the record's schema rejects it. */
+function readNumber({ text }: ValueSource): number {
+  return parseNumberCell(text) ?? NaN;
+}
+
+function readNote({ cells }: Row): string | null {
+  return joinNote([unescapeText(cells.Note.text)]);
+}
+
+function readShot(row: Row, form: MedicationForm): void {
+  const { collector, cells } = row;
+  const site = SHOT_SITES.find((candidate) => hasLabel(cells.Site, SITE_LABELS[candidate]));
+  if (!site) return collector.skipValue(cells.Site, 'unreadable_value');
+  if (!hasLabel(cells.Unit, 'mg')) return collector.skipValue(cells.Unit, 'unreadable_dose');
+  const timestamp = readTimestamp(row);
+  if (!timestamp) return;
+  const medication = findNamedItem(row, CATALOG, ({ name }) => name);
+  collector.addShot(cells.Name, {
+    medicationId: medication?.id ?? OTHER_MEDICATION_ID,
+    customName: medication ? null : unescapeText(cells.Name.text),
+    form: medication?.form ?? form,
+    doseMg: readNumber(cells.Value),
+    takenAt: timestamp.epochMs,
+    utcOffsetMinutes: timestamp.utcOffsetMinutes,
+    localDate: timestamp.localDate,
+    site,
+    pain: cells.Pain.text === '' ? null : readNumber(cells.Pain),
+    note: readNote(row),
+  });
+}
+
+function readSideEffect(row: Row): void {
+  const { collector, cells } = row;
+  const timestamp = readTimestamp(row);
+  if (!timestamp) return;
+  collector.addSideEffect(cells.Name, {
+    kind: findNamedItem(row, STANDARD_SIDE_EFFECT_KINDS, toLabel) ?? unescapeText(cells.Name.text),
+    severity: readNumber(cells.Severity),
+    occurredAt: timestamp.epochMs,
+    utcOffsetMinutes: timestamp.utcOffsetMinutes,
+    localDate: timestamp.localDate,
+    note: readNote(row),
+  });
+}
+
+function readMetric(row: Row): void {
+  const { collector, cells, dateTime } = row;
+  const type = findNamedItem(row, METRIC_TYPES, toLabel);
+  if (!type) return collector.skipValue(cells.Name, 'unreadable_value');
+  const source = { ...cells.Value, columnName: cells.Name.text };
+  readMetricCell(collector, { type, source, unit: cells.Unit.text || null, dateTime });
+  if (cells.Note.text !== '') collector.skipValue(cells.Note, 'note_without_entry');
+}
+
+function readRow(row: Row): void {
+  const recordCell = row.cells.Record;
+  if (hasLabel(recordCell, 'Shot')) readShot(row, 'injection');
+  else if (hasLabel(recordCell, 'Pill')) readShot(row, 'oral');
+  else if (hasLabel(recordCell, 'Metric')) readMetric(row);
+  else if (hasLabel(recordCell, 'Side effect')) readSideEffect(row);
+  else row.collector.skipValue(recordCell, 'unreadable_value');
 }
 
 function* readPennantTable(collector: RecordCollector, table: Table): Task<(Column | undefined)[]> {
-  const columnsByName = new Map(
-    CSV_COLUMNS.map((name) => [name, findColumn(table.columns, [toLookupKey(name)])]),
-  );
-  yield* forEachDatedRow(collector, table, (row, dateTime) => {
-    if (dateTime) readRow(collector, (name) => getCell(row, columnsByName.get(name)), dateTime);
+  const columns = CSV_COLUMNS.map((name) => findColumn(table.columns, [toLookupKey(name)]));
+  yield* forEachDatedRow(collector, table, (csvRow, dateTime) => {
+    if (!dateTime) return;
+    const entries = CSV_COLUMNS.map((name, index) => [name, getCell(csvRow, columns[index])]);
+    readRow({ collector, cells: Object.fromEntries(entries) as Row['cells'], dateTime });
   });
-  return [...columnsByName.values()];
+  return columns;
 }
 
 export const pennantTableFormat: TableFormat = {

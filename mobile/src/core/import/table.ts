@@ -67,7 +67,7 @@ function isBlankRow(row: CsvRow): boolean {
   return row.cells.every(isEmptyCell);
 }
 
-function skipRow(row: CsvRow, reason: SkippedRow['reason']): SkippedRow {
+function toSkippedRow(row: CsvRow, reason: SkippedRow['reason']): SkippedRow {
   const text = row.cells.filter((cell) => !isEmptyCell(cell)).join(', ');
   return { rowNumber: row.rowNumber, columnName: '', text, reason };
 }
@@ -78,20 +78,21 @@ function isRepeatedHeader(row: CsvRow, { columns }: Header): boolean {
   );
 }
 
-/** Whether `row` is the header of another table, or the title between a blank row and one. */
-function isSectionStart(rows: CsvRow[], index: number, { dateColumn }: Header): boolean {
-  const hasOnlyLabels = (row: CsvRow | undefined) =>
-    row !== undefined && !isBlankRow(row) && !row.cells.some((cell) => /^\s*\d/.test(cell));
-  const [previousRow, row, nextRow] = [rows[index - 1], rows[index], rows[index + 1]];
-  if (!row || !hasOnlyLabels(row) || isDateCell(getCell(row, dateColumn).text)) return false;
+/** Returns the number of non-empty cells, or 0 when `row` holds a number or a date. */
+function countLabels(row: CsvRow | undefined, { dateColumn }: Header): number {
+  if (!row || row.cells.some((cell) => /^\s*\d/.test(cell))) return 0;
+  if (isDateCell(getCell(row, dateColumn).text)) return 0;
+  return row.cells.filter((cell) => !isEmptyCell(cell)).length;
+}
+
+/** Whether the row at `index` is the header of another table, or the title above one. */
+function isSectionStart(rows: CsvRow[], index: number, header: Header): boolean {
+  const row = rows[index];
+  if (!row || countLabels(row, header) === 0) return false;
   if (findDateColumn(row.cells.map(parseColumn))) return true;
-  return (
-    previousRow !== undefined &&
-    isBlankRow(previousRow) &&
-    nextRow !== undefined &&
-    hasOnlyLabels(nextRow) &&
-    !isDateCell(getCell(nextRow, dateColumn).text)
-  );
+  const previousRow = rows[index - 1];
+  const followsBlankRow = previousRow !== undefined && isBlankRow(previousRow);
+  return followsBlankRow && countLabels(rows[index + 1], header) > 1;
 }
 
 /** Takes units from a row directly below the header. Returns null when `row` is not such a row. */
@@ -118,7 +119,7 @@ function* selectTableRows(allRows: CsvRow[], header: Header): Task<Table> {
   };
 
   const datedRow = preamble.find(({ cells }) => isDateCell(cells[0] ?? '') && cells[1]?.trim());
-  if (datedRow) table.skippedRows.push(skipRow(datedRow, 'other_section'));
+  if (datedRow) table.skippedRows.push(toSkippedRow(datedRow, 'other_section'));
 
   let isInOtherSection = false;
   const firstIndex = header.rowIndex + (columnsWithUnits ? 2 : 1);
@@ -131,10 +132,10 @@ function* selectTableRows(allRows: CsvRow[], header: Header): Task<Table> {
       continue;
     } else if (isSectionStart(allRows, index, header)) {
       isInOtherSection = true;
-      table.skippedRows.push(skipRow(row, 'other_section'));
+      table.skippedRows.push(toSkippedRow(row, 'other_section'));
     } else if (row.cells.slice(columns.length).some((cell) => !isEmptyCell(cell))) {
       // An unquoted delimiter, such as a decimal comma, has shifted the cells that follow it.
-      table.skippedRows.push(skipRow(row, 'extra_cells'));
+      table.skippedRows.push(toSkippedRow(row, 'extra_cells'));
     } else {
       table.rows.push(row);
     }

@@ -15,7 +15,7 @@ const TIME_PATTERN =
 const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 
 /** Returns the offset of `+05:30`, `-0500` or `+01` in minutes, or null for other text. */
-function parseUtcOffset(text: string): number | null {
+export function parseUtcOffset(text: string): number | null {
   const [, sign, hours, minutes = '0'] = /^([+-])(\d\d?):?([0-5]\d)?$/.exec(text) ?? [];
   if (!hours || Number(hours) > 16) return null;
   const magnitude = Number(hours) * 60 + Number(minutes);

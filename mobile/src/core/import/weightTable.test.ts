@@ -49,6 +49,36 @@ describe('a scale file', () => {
     ]);
   });
 
+  it.each(['Weight (lb)', 'lbs'])('adds the pounds of a column %s to whole stone', (name) => {
+    expect(parseWeights(`Date,Weight (st),${name}\n2026-08-15,13,4`).weights).toEqual([
+      '2026-08-15 84.37',
+    ]);
+  });
+
+  it('does not add a column that repeats the weight in pounds', () => {
+    expect(parseWeights('Date,Weight (st),Weight (lb)\n2026-08-15,13,182').weights).toEqual([
+      '2026-08-15 82.55',
+    ]);
+  });
+
+  it('prefers the unit of a row to the unit in the header', () => {
+    expect(parseWeights('Date,Weight (kg),Unit\n2026-08-15,186,lb').weights).toEqual([
+      '2026-08-15 84.37',
+    ]);
+  });
+
+  it('continues after remarks on rows of their own', () => {
+    const text = 'Date,Weight (kg)\n2026-02-15,90\n\nMarch\nStarted walking\n2026-03-15,89';
+    expect(parseWeights(text).weights).toEqual(['2026-02-15 90', '2026-03-15 89']);
+  });
+
+  it('reports an unquoted decimal comma that shifts only empty cells out of the table', () => {
+    expect(parseWeights('Date,Weight (kg),Note\n2026-08-15,84,5,')).toMatchObject({
+      weights: [],
+      skippedRows: [{ rowNumber: 2, reason: 'extra_cells' }],
+    });
+  });
+
   it('prefers the unit in the file to the option', () => {
     const result = parseWeights('Date,Weight (kg)\n2026-08-15,84.5', { weightUnit: 'lb' });
     expect(result.weights).toEqual(['2026-08-15 84.5']);
