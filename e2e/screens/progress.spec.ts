@@ -1,6 +1,13 @@
 import { test, type Page } from '@playwright/test';
 
-import { buildMedication, buildMetric, buildProfile, buildShot } from '@dev/testing/records';
+import { addDays } from '@/core/dates';
+import {
+  buildMedication,
+  buildMetric,
+  buildProfile,
+  buildShot,
+  buildSideEffect,
+} from '@dev/testing/records';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -69,4 +76,52 @@ test('Progress without Plus', async ({ page }) => {
   await captureScreen(page, 'results-locked');
   await selectOption(page, 'Journey');
   await captureScreen(page, 'journey-locked');
+});
+
+test('Progress of someone who has not started', async ({ page }) => {
+  const history = {
+    profile: buildProfile({ medication: null, doseMg: null }),
+    metrics: [buildMetric('weight', 104.5, '2027-01-11')],
+  };
+  await openApp(page, '/progress', { history, now: FIXED_NOW, plan: 'yearly' });
+  await captureScreen(page, 'week-not-started');
+  await selectOption(page, 'Results');
+  await captureScreen(page, 'results-not-started');
+  await clickButton(page, 'Journey card');
+  await captureScreen(page, 'journey-card-not-started');
+});
+
+test('Progress and Calendar after a failed read', async ({ page }) => {
+  await openApp(page, '/progress', { history: 'newUser', failingSql: '^select.*side_effects' });
+  await captureScreen(page, 'week-error');
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await captureScreen(page, 'calendar-error');
+});
+
+test.describe('with a decimal comma', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('Progress and Calendar after two weeks of a daily pill', async ({ page }) => {
+    const dates = Array.from({ length: 14 }, (_, index) => addDays('2026-12-29', index));
+    const history = {
+      profile: buildProfile({
+        medication: buildMedication('rybelsus'),
+        doseMg: 3,
+        intervalDays: 1,
+      }),
+      shots: dates.map((date) => buildShot(date, { medicationId: 'rybelsus', doseMg: 3 })),
+      metrics: dates.flatMap((date, index) => [
+        buildMetric('weight', 96.4 - index / 10, date),
+        buildMetric('water', 1250 + 250 * (index % 3), date),
+      ]),
+      sideEffects: [buildSideEffect('2027-01-05'), buildSideEffect('2027-01-11')],
+      goal: { targetWeightKg: 82.5, dailyTargets: { water: 2000 }, createdAt: 0 },
+    };
+    await openApp(page, '/progress', { history, now: FIXED_NOW, plan: 'yearly' });
+    await captureScreen(page, 'week-german');
+    await selectOption(page, 'Results');
+    await captureScreen(page, 'results-german');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await captureScreen(page, 'calendar-german');
+  });
 });

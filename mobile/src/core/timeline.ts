@@ -1,4 +1,4 @@
-import type { IsoDate } from './dates';
+import { toEpochDay, type IsoDate } from './dates';
 import { WEIGHT_TOLERANCE_KG } from './goalProjection';
 import { isSameMedication } from './records/medication';
 import type { Photo } from './records/photo';
@@ -82,10 +82,7 @@ export function buildTimelineEvents(records: TimelineRecords): TimelineEvent[] {
     })),
   ];
   return events
-    .map((event, index) => ({ event, index }))
-    .sort((first, second) => {
-      if (first.event.date === second.event.date) return second.index - first.index;
-      return first.event.date < second.event.date ? 1 : -1;
-    })
+    .map((event, index) => ({ event, index, epochDay: toEpochDay(event.date) }))
+    .sort((first, second) => second.epochDay - first.epochDay || second.index - first.index)
     .map(({ event }) => event);
 }

@@ -10,6 +10,10 @@ export async function findGoal(db: Db): Promise<Goal | null> {
   return goal;
 }
 
+export async function findDailyTargets(db: Db): Promise<Goal['dailyTargets']> {
+  return (await findGoal(db))?.dailyTargets ?? {};
+}
+
 export async function upsertGoal(db: Db, goal: Goal): Promise<void> {
   await db
     .insert(goalTable)

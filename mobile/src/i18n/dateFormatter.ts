@@ -1,4 +1,10 @@
-import { countDaysBetween, toClockTime, type ClockTime, type IsoDate } from '@/core/dates';
+import {
+  countDaysBetween,
+  toClockTime,
+  type ClockTime,
+  type DateRange,
+  type IsoDate,
+} from '@/core/dates';
 import type { Locale } from '@/core/locale';
 
 import { commonText } from './common';
@@ -16,6 +22,8 @@ const DATE_STYLES = {
   longWeekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
   year: { year: 'numeric' },
   weekday: { weekday: 'long' },
@@ -30,6 +38,10 @@ const RELATIVE_DAY_NAMES = new Map([
   [0, commonText.today],
   [1, commonText.tomorrow],
 ]);
+
+function isSameYear(first: IsoDate, second: IsoDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
 
 /** Every format works in UTC on wall-clock values, so none depends on the phone's zone. */
 export function createDateFormatter({ languageTag, uses24HourClock }: Locale) {
@@ -47,13 +59,25 @@ export function createDateFormatter({ languageTag, uses24HourClock }: Locale) {
     return getFormat(style, DATE_STYLES[style]).format(Date.parse(date));
   }
 
+  /** Formats `date` in `style`, or with its year when that is not the year of `today`. */
+  function formatShortDate(date: IsoDate, today: IsoDate, style: DateStyle = 'monthDay'): string {
+    return formatDate(date, isSameYear(date, today) ? style : 'monthDayYear');
+  }
+
   /** Returns `Today`, `Yesterday`, `Tomorrow` or the date, with its year when that differs. */
   function formatRelativeDate(date: IsoDate, today: IsoDate): string {
-    const isSameYear = date.slice(0, 4) === today.slice(0, 4);
     return (
       RELATIVE_DAY_NAMES.get(countDaysBetween(today, date)) ??
-      formatDate(date, isSameYear ? 'weekdayMonthDay' : 'monthDayYear')
+      formatShortDate(date, today, 'weekdayMonthDay')
     );
+  }
+
+  /** Omits the year when `from` and `to` are both in the year of `today`. */
+  function formatDateRange({ from, to }: DateRange, today: IsoDate): string {
+    const endText = isSameYear(from, to)
+      ? formatShortDate(to, today)
+      : formatDate(to, 'monthDayYear');
+    return from === to ? endText : `${formatShortDate(from, to)} – ${endText}`;
   }
 
   function formatClockTime(time: ClockTime): string {
@@ -64,7 +88,9 @@ export function createDateFormatter({ languageTag, uses24HourClock }: Locale) {
 
   return {
     formatDate,
+    formatShortDate,
     formatRelativeDate,
+    formatDateRange,
     formatClockTime,
     /** Formats the wall-clock time at which a record happened. */
     formatTime: (epochMs: number, utcOffsetMinutes: number) =>

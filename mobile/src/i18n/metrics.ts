@@ -6,7 +6,11 @@ import type { Formatter } from './formatter';
 import { metricNames } from './names';
 import { pluralize } from './plural';
 
-export type WeightDirection = 'down' | 'up' | 'none';
+export interface WeightChangeText {
+  direction: 'down' | 'up' | 'none';
+  label: string;
+  spokenLabel: string;
+}
 
 const DIRECTION_ARROWS = { down: '↓', up: '↑' };
 const DIRECTION_WORDS = { down: 'Down', up: 'Up' };
@@ -81,7 +85,7 @@ export function describeWeightChange(
   { formatAmount }: Formatter,
   changeKg: number,
   weightUnit: WeightUnit,
-): { direction: WeightDirection; label: string; spokenLabel: string } {
+): WeightChangeText {
   const unit = getScalarWeightUnit(weightUnit);
   if (roundToDigits(fromStoredValue(Math.abs(changeKg), unit), 1) === 0) {
     return { direction: 'none', label: 'No change', spokenLabel: 'No change' };
@@ -97,12 +101,11 @@ export function describeWeightChange(
 
 /** Names `earlierDate` by its weekday while that is unambiguous as seen from `date`. */
 export function formatEarlierDate(
-  { formatDate }: Formatter,
+  { formatDate, formatShortDate }: Formatter,
   earlierDate: IsoDate,
   date: IsoDate,
 ): string {
-  if (countDaysBetween(earlierDate, date) < DAYS_PER_WEEK)
-    return formatDate(earlierDate, 'shortWeekday');
-  const isSameYear = earlierDate.slice(0, 4) === date.slice(0, 4);
-  return formatDate(earlierDate, isSameYear ? 'monthDay' : 'monthDayYear');
+  return countDaysBetween(earlierDate, date) < DAYS_PER_WEEK
+    ? formatDate(earlierDate, 'shortWeekday')
+    : formatShortDate(earlierDate, date);
 }

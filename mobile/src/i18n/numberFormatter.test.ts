@@ -1,22 +1,14 @@
-import type { Locale } from '@/core/locale';
 import { toStoredValue } from '@/core/units';
+import { GERMAN_LOCALE } from '@dev/testing/testServices';
 
 import { createNumberFormatter } from './numberFormatter';
 
-const US_LOCALE: Locale = {
+const usFormatter = createNumberFormatter({
+  ...GERMAN_LOCALE,
   languageTag: 'en-US',
   decimalSeparator: '.',
-  firstWeekday: 0,
-  uses24HourClock: false,
-  usesUsUnits: true,
-};
-
-const usFormatter = createNumberFormatter(US_LOCALE);
-const germanFormatter = createNumberFormatter({
-  ...US_LOCALE,
-  languageTag: 'de-DE',
-  decimalSeparator: ',',
 });
+const germanFormatter = createNumberFormatter(GERMAN_LOCALE);
 
 it('reads 151 lb back as 151', () => {
   expect(usFormatter.formatWeight(toStoredValue(151, 'lb'), 'lb')).toBe('151 lb');

@@ -1,20 +1,3 @@
-import type { DateRange, IsoDate } from '@/core/dates';
-
-import type { Formatter } from './formatter';
-
-/** Names the year only where the dates are not all in the year of `today`. */
-export function formatDateRange(
-  { formatDate }: Formatter,
-  { from, to }: DateRange,
-  today: IsoDate,
-): string {
-  const isOneYear = from.slice(0, 4) === to.slice(0, 4);
-  const isThisYear = isOneYear && to.slice(0, 4) === today.slice(0, 4);
-  const endText = formatDate(to, isThisYear ? 'monthDay' : 'monthDayYear');
-  if (from === to) return endText;
-  return `${formatDate(from, isOneYear ? 'monthDay' : 'monthDayYear')} – ${endText}`;
-}
-
 export const progressText = {
   title: 'Progress',
   sectionLabel: 'Progress view',
@@ -34,14 +17,14 @@ export const progressText = {
       title: 'See what each dose did',
       benefits: [
         'Your weight trend, colored by dose',
-        'The days your side effects come',
+        'How your side effects change over time',
         'Daily averages against your targets',
       ],
     },
     journey: {
       title: 'See your whole journey',
       benefits: [
-        'Every shot and each change of dose',
+        'Every dose and each change of medication',
         'A milestone for each 5% you lose',
         'Your photos along the way',
       ],

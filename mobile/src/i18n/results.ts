@@ -4,7 +4,7 @@ import { MAX_SEVERITY } from '@/core/records/sideEffect';
 
 import { pluralize } from './plural';
 
-function countEntries(count: number): string {
+function describeEntryCount(count: number): string {
   return pluralize(count, 'entry', 'entries');
 }
 
@@ -47,7 +47,7 @@ export const resultsText = {
     weekOf: (date: string) => `Week of ${date}`,
     noEntries: 'none logged',
     describeWeek: (average: string, count: number) =>
-      `severity ${average} of ${MAX_SEVERITY}, ${countEntries(count)}`,
+      `severity ${average} of ${MAX_SEVERITY}, ${describeEntryCount(count)}`,
   },
   averages: {
     title: 'Daily averages',
@@ -63,17 +63,17 @@ export const resultsText = {
     period: (shotCount: number) => `Last ${shotCount} shots`,
     dayLabel: (day: number) => (day === 0 ? 'Shot' : `+${day}`),
     describeDay: (day: number, count: number) =>
-      `${countEntries(count)} ${describeDayAfterShot(day)}`,
+      `${describeEntryCount(count)} ${describeDayAfterShot(day)}`,
     describePeak(peakDays: readonly number[], entryCount: number) {
       const [day = 0] = peakDays;
       const finding =
         peakDays.length === 1
           ? `Most often ${describeDayAfterShot(day)}`
           : 'No single day stands out';
-      return `${finding}, from ${countEntries(entryCount)}.`;
+      return `${finding}, from ${describeEntryCount(entryCount)}.`;
     },
     tooFewShots: (shotCount: number) =>
-      `A pattern needs ${MIN_PATTERN_SHOTS} shots. You’ve logged ${shotCount} so far.`,
+      `A pattern needs ${MIN_PATTERN_SHOTS} shots. You’ve logged ${shotCount || 'none'} so far.`,
     tooFewEntries: (shotCount: number) =>
       `A pattern needs the same side effect ${MIN_PATTERN_ENTRIES} times in the days after your last ${shotCount} shots. None has come up that often.`,
   },

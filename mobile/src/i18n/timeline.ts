@@ -2,7 +2,7 @@ export const timelineText = {
   listLabel: 'Journey timeline',
   empty: {
     title: 'Your journey starts here',
-    message: 'Shots, dose changes, weight milestones and photos line up here as you log them.',
+    message: 'Doses, weight milestones and photos line up here as you log them.',
   },
   firstDose: (doseNoun: string) => `First ${doseNoun}`,
   doseChanged: (isIncrease: boolean) => (isIncrease ? 'Dose increased' : 'Dose lowered'),

@@ -17,8 +17,7 @@ export const weekText = {
   },
   openCalendar: 'Open calendar',
   weight: {
-    sinceWeekBefore: 'Change from the week before',
-    sinceDay: (weekday: string) => `Change since ${weekday}`,
+    baseline: (weight: string, date: string) => `Was ${weight} on ${date}`,
     loggedOn: (weekday: string) => `Logged ${weekday}`,
   },
   doses: {
@@ -44,9 +43,10 @@ export const weekText = {
     title: 'Side effects',
     describeKind: (count: number, severity: string) =>
       `${pluralize(count, 'time')} · ${severity.toLowerCase()}${count > 1 ? ' on average' : ''}`,
-    describeChange: (change: number) =>
-      change === 0
-        ? 'As many as the week before'
-        : `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'} than the week before`,
+    describeChange(change: number, isCurrentWeek: boolean) {
+      const comparison =
+        change === 0 ? 'As many as' : `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'} than`;
+      return `${comparison} the week before${isCurrentWeek ? ', so far' : ''}`;
+    },
   },
 };

@@ -17,7 +17,8 @@ export interface ValueAxisOptions {
 const STEP_MULTIPLIERS = [1, 2, 5, 10, 20, 50];
 const TICK_FRACTION_DIGITS = 10;
 
-function widenDomain({ min, max }: Domain, minSpan: number): Domain {
+/** Widens a domain around its center to `minSpan`. A non-negative domain stays non-negative. */
+export function widenDomain({ min, max }: Domain, minSpan: number): Domain {
   const margin = Math.max(0, minSpan - (max - min)) / 2;
   const widenedMin = min >= 0 ? Math.max(0, min - margin) : min - margin;
   return { min: widenedMin, max: Math.max(max, widenedMin + minSpan) };

@@ -99,8 +99,8 @@ export function BarChart(props: BarChartProps) {
                 width={barWidth}
                 height={barHeight}
                 rx={Math.min(7, barWidth / 3, barHeight / 2)}
-                fill={value === null ? colors.track : accents[accent].color}
-                opacity={isDimmed && value !== null ? MUTED_OPACITY : 1}
+                fill={value ? accents[accent].color : colors.track}
+                opacity={isDimmed && value ? MUTED_OPACITY : 1}
               />
             );
           })}

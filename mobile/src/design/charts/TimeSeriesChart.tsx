@@ -27,6 +27,8 @@ export interface TimeSeriesChartProps {
   ticks?: readonly { x: number; label: string }[];
   /** Without it there is no value axis. */
   formatValue?: (y: number) => string;
+  /** Widens the value axis for labels of more than four characters. */
+  valueAxisWidth?: number;
   /** Shown above the value axis. */
   valueUnit?: string;
   /** Without it the chart ignores touches. */
@@ -48,12 +50,13 @@ interface PlotProps extends TimeSeriesChartProps {
 function usePlotLayout(props: PlotProps) {
   const { segments, width, height, xDomain, startsAtZero, minValueSpan, valueUnit } = props;
   const hasValueAxis = props.formatValue !== undefined;
+  const axisWidth = hasValueAxis ? (props.valueAxisWidth ?? Y_AXIS_WIDTH) : 0;
   return useMemo(() => {
     const hasTopLabels =
       valueUnit !== undefined || segments.some(({ label }) => label !== undefined);
     const plot = {
       left: MARKER_RADIUS,
-      right: width - MARKER_RADIUS - (hasValueAxis ? Y_AXIS_WIDTH : 0),
+      right: width - MARKER_RADIUS - axisWidth,
       top: hasTopLabels ? SEGMENT_LABEL_HEIGHT : MARKER_RADIUS + 2,
       bottom: height - X_AXIS_HEIGHT,
     };
@@ -63,7 +66,17 @@ function usePlotLayout(props: PlotProps) {
     const options = { plot, xDomain, startsAtZero, minSpan: minValueSpan, maxTickCount };
     const points = segments.flatMap((segment) => segment.points);
     return { ...computeTimeSeriesLayout(segments, options), plot, points };
-  }, [segments, width, height, xDomain, startsAtZero, minValueSpan, valueUnit, hasValueAxis]);
+  }, [
+    segments,
+    width,
+    height,
+    xDomain,
+    startsAtZero,
+    minValueSpan,
+    valueUnit,
+    hasValueAxis,
+    axisWidth,
+  ]);
 }
 
 function Plot(props: PlotProps) {

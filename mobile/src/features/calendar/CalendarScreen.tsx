@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { addMonths, getMonthRange, type IsoDate } from '@/core/dates';
 import { ErrorState } from '@/design/EmptyState';
@@ -14,7 +15,12 @@ import { DaySection } from './DaySection';
 import { loadCalendarMonth } from './loadCalendarMonth';
 import { MonthCard } from './MonthCard';
 
+/** On a narrower screen a long month name wraps, which moves the grid while the user pages. */
+const MIN_LONG_TITLE_WIDTH = 370;
+
 export function CalendarScreen() {
+  const { width, fontScale } = useWindowDimensions();
+  const titleStyle = width / fontScale < MIN_LONG_TITLE_WIDTH ? 'shortMonthYear' : 'monthYear';
   const { formatDate } = useFormatter();
   const today = useToday();
   // While null, the selection follows today across midnight.
@@ -47,7 +53,7 @@ export function CalendarScreen() {
   );
 
   return (
-    <Screen kind="tab" title={formatDate(monthStart, 'monthYear')} actions={pagingButtons}>
+    <Screen kind="tab" title={formatDate(monthStart, titleStyle)} actions={pagingButtons}>
       {query.isError ? (
         <ErrorState onRetry={() => void query.refetch()} />
       ) : (

@@ -3,11 +3,11 @@ import { PanResponder, StyleSheet, View } from 'react-native';
 
 import { CALENDAR_MARKERS, listMonthWeeks, type MarkersByDate } from '@/core/calendar';
 import type { MedicationForm } from '@/core/catalog/catalog';
-import type { DateRange, IsoDate } from '@/core/dates';
+import { DAYS_PER_WEEK, type DateRange, type IsoDate } from '@/core/dates';
 import { Caption } from '@/design/AppText';
 import { Card } from '@/design/Card';
 import { Row } from '@/design/layout';
-import { spacing } from '@/design/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/design/tokens';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { calendarText } from '@/i18n/calendar';
@@ -15,6 +15,7 @@ import { calendarText } from '@/i18n/calendar';
 import { DayCell } from './DayCell';
 import { MarkerShape } from './MarkerShape';
 
+const MIN_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
 const SWIPE_START_DISTANCE = 16;
 const SWIPE_PAGE_DISTANCE = 48;
 
@@ -106,14 +107,21 @@ export function MonthCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  week: { flexDirection: 'row' },
+  // On a 320 pt screen the card extends into the margins, so that each cell keeps its touch size.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: MIN_GRID_WIDTH + 2,
+    gap: spacing.xs,
+    paddingHorizontal: 0,
+  },
+  week: { alignSelf: 'center', width: '96%', minWidth: MIN_GRID_WIDTH, flexDirection: 'row' },
   column: { flex: 1 },
   legendLabel: { fontSize: 12 },
   legend: {
     columnGap: 6,
     rowGap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
   },
 });

@@ -15,6 +15,9 @@ import { metricNames } from '@/i18n/names';
 
 import type { GoalFormValues } from './goalFormValues';
 
+/** Keeps each label beside its field, so that the rows stay aligned. */
+const MAX_LABEL_SCALE = 1.5;
+
 interface DailyTargetFieldProps {
   type: DailyMetricType;
   text: string;
@@ -42,8 +45,10 @@ export const DailyTargetField = memo(function DailyTargetField({
       <Row aria-hidden gap="gap" style={styles.label}>
         <IconBadge {...metricStyles[type]} />
         <Column>
-          <AppText variant="bodyStrong">{metricNames[type]}</AppText>
-          <Caption>{goalsText.unitPerDay(unit)}</Caption>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            {metricNames[type]}
+          </AppText>
+          <Caption maxFontSizeMultiplier={MAX_LABEL_SCALE}>{goalsText.unitPerDay(unit)}</Caption>
         </Column>
       </Row>
       <Column style={styles.field}>

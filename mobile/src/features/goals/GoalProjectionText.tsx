@@ -22,7 +22,7 @@ interface GoalProjectionTextProps {
 
 /** The projected date, or the reason that there is none. */
 export function GoalProjectionText({ progress, showsPace = false }: GoalProjectionTextProps) {
-  const { formatDate, formatWeightChange } = useFormatter();
+  const { formatShortDate, formatWeightChange } = useFormatter();
   const { weightUnit } = useProfile();
   const today = useToday();
   const { projection, trend } = progress;
@@ -43,15 +43,12 @@ export function GoalProjectionText({ progress, showsPace = false }: GoalProjecti
     );
   }
 
-  const isThisYear = projection.date.slice(0, 4) === today.slice(0, 4);
   const weeklyChangeKg = (trend.slopeKgPerDay ?? 0) * DAYS_PER_WEEK;
   return (
     <Column gap="xs">
       <AppText tone="mutedText" style={{ fontSize: 15 }}>
         {text.datePrefix}
-        <AppText variant="label">
-          {formatDate(projection.date, isThisYear ? 'longMonthDay' : 'monthDayYear')}
-        </AppText>
+        <AppText variant="label">{formatShortDate(projection.date, today, 'longMonthDay')}</AppText>
         {text.dateSuffix}
       </AppText>
       {trend.isEarlyEstimate && <Caption>{text.earlyEstimate}</Caption>}

@@ -38,7 +38,7 @@ export function JourneyCardScreen() {
     mutationFn: () => shareJourneyCard(context, cardRef),
     onError: () => context.showToast({ message: text.shareFailed, tone: 'error' }),
   });
-  const { data: photos = [], isPending: arePhotosPending } = usePhotosQuery();
+  const { data: photos = [] } = usePhotosQuery();
   // Each visit starts without a photo, so that none is shared by accident. A null `id` selects the
   // newest photo.
   const [selection, setSelection] = useState<{ id: string | null } | null>(null);
@@ -78,7 +78,7 @@ export function JourneyCardScreen() {
         </Card>
       )}
       <ListCard>
-        {!photo && !arePhotosPending && (
+        {!photo && (
           <ListRow
             icon={ImageIcon}
             accent={photoStyle.accent}

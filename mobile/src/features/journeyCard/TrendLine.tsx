@@ -4,8 +4,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { buildLinePath } from '@/core/chart/path';
 import { createLinearScale, getDomain, scalePoints, type ChartPoint } from '@/core/chart/scale';
+import { widenDomain } from '@/core/chart/valueAxis';
 import { BRAND_AMBER } from '@/design/theme';
 import { useTheme } from '@/design/useTheme';
+import { MIN_WEIGHT_SPAN_KG } from '@/features/progress/weightChart';
 
 const HEIGHT = 80;
 const DOT_RADIUS = 5;
@@ -14,10 +16,11 @@ const DOT_RADIUS = 5;
 export function TrendLine({ points }: { points: readonly ChartPoint[] }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const weightDomain = widenDomain(getDomain(points.map(({ y }) => y)), MIN_WEIGHT_SPAN_KG);
   const pixelPoints = scalePoints(
     points,
     createLinearScale(getDomain(points.map(({ x }) => x)), DOT_RADIUS, width - DOT_RADIUS),
-    createLinearScale(getDomain(points.map(({ y }) => y)), HEIGHT - DOT_RADIUS, DOT_RADIUS),
+    createLinearScale(weightDomain, HEIGHT - DOT_RADIUS, DOT_RADIUS),
   );
   const lastPoint = pixelPoints.at(-1);
   return (

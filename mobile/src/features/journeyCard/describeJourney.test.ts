@@ -39,6 +39,12 @@ describe('describeJourney', () => {
     });
   });
 
+  it('calls the count doses when pills lie between shots', async () => {
+    const pill = buildShot('2026-10-01', { medicationId: 'rybelsus' });
+    const shots = [buildShot('2026-08-06'), pill, buildShot('2027-01-07')];
+    expect((await describeHistory({ shots })).stats).toContainEqual({ label: 'Doses', value: '3' });
+  });
+
   it('counts pills for an oral medication', async () => {
     const profile = buildProfile({ medication: buildMedication('rybelsus') });
     expect((await describeHistory({ profile })).stats).toContainEqual({

@@ -14,26 +14,35 @@ export interface JourneyStat {
 }
 
 /** The start date is the first shot's, so after a switch it must not follow the current name. */
-function describeTreatment({ firstShot }: Journey, profile: Profile, formatter: Formatter): string {
+function describeTreatment(journey: Journey, profile: Profile, formatter: Formatter): string {
   const { medication, doseMg } = profile;
+  const [firstPeriod] = journey.dosePeriods;
   const started =
-    firstShot && text.started(formatter.formatDate(firstShot.localDate, 'monthDayYear'));
+    firstPeriod && text.started(formatter.formatDate(firstPeriod.firstShotDate, 'monthDayYear'));
   if (!medication || doseMg === null) return started ? capitalizeText(started) : text.notStarted;
 
   const name = getMedicationName(medication);
   const dose = formatter.formatDose(doseMg);
   if (!started) return `${name} · ${dose}`;
-  return isSameMedication(firstShot, medication)
+  return isSameMedication(firstPeriod.medication, medication)
     ? `${name} · ${started} · ${text.now(dose)}`
     : `${capitalizeText(started)} · ${text.now(`${name} ${dose}`)}`;
 }
 
 /** Leads with the weight change, or with the time on medication when there is none. */
 function getHeadline(journey: Journey, profile: Profile, formatter: Formatter, today: IsoDate) {
-  const { weightChange, firstShot } = journey;
+  const { weightChange } = journey;
+  const [firstPeriod] = journey.dosePeriods;
   if (weightChange) return formatter.formatWeightChange(weightChange.changeKg, profile.weightUnit);
-  if (!firstShot) return text.firstDay;
-  return text.weekNumber(getTreatmentWeek(firstShot.localDate, today));
+  if (!firstPeriod) return text.firstDay;
+  return text.weekNumber(getTreatmentWeek(firstPeriod.firstShotDate, today));
+}
+
+/** Says shots or pills only when every logged dose has that form. */
+function getDoseCountLabel({ dosePeriods }: Journey, profile: Profile): string {
+  const form = (dosePeriods[0] ?? profile).medication?.form;
+  const hasOneForm = form && dosePeriods.every(({ medication }) => medication.form === form);
+  return text.doseCounts[hasOneForm ? form : 'mixed'];
 }
 
 const MIN_STAT_COUNT = 3;
@@ -47,15 +56,14 @@ function listStats(journey: Journey, profile: Profile, formatter: Formatter): Jo
   ].flatMap(({ label, weightKg }) =>
     weightKg === null ? [] : { label, value: formatter.formatWeight(weightKg, profile.weightUnit) },
   );
-  const form = profile.medication?.form ?? 'injection';
-  const hasOneForm = (journey.firstShot?.form ?? form) === form;
-  const label = text.doseCounts[hasOneForm ? form : 'mixed'];
+  const label = getDoseCountLabel(journey, profile);
   const stats = [...weightStats, { label, value: formatter.formatNumber(journey.shotCount) }];
+  const lastPeriod = journey.dosePeriods.at(-1);
   if (stats.length < MIN_STAT_COUNT && profile.doseMg !== null) {
     stats.push({ label: text.dose, value: formatter.formatDose(profile.doseMg) });
   }
-  if (stats.length < MIN_STAT_COUNT && journey.newestShot) {
-    const value = formatter.formatDate(journey.newestShot.localDate, 'monthDayYear');
+  if (stats.length < MIN_STAT_COUNT && lastPeriod) {
+    const value = formatter.formatDate(lastPeriod.lastShotDate, 'monthDayYear');
     stats.push({ label: text.lastDose, value });
   }
   return stats;

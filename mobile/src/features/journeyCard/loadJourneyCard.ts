@@ -1,11 +1,12 @@
 import { downsamplePoints } from '@/core/chart/downsample';
 import type { ChartPoint } from '@/core/chart/scale';
 import { ALL_DATES, toEpochDay } from '@/core/dates';
-import type { Shot } from '@/core/records/shot';
+import type { DosePeriod } from '@/core/dosePeriods';
 import { computeWeightChange, type WeightChange } from '@/core/weightChange';
 import type { Db } from '@/db/database';
+import { listDosePeriods } from '@/db/dosePeriodRepository';
 import { findGoal } from '@/db/goalRepository';
-import { countShots, findFirstShot, findNewestShot } from '@/db/shotRepository';
+import { countShots } from '@/db/shotRepository';
 import { summarizeSideEffects, type SideEffectSummary } from '@/db/sideEffectRepository';
 import { findStartWeightKg, listWeights } from '@/db/weightRepository';
 
@@ -13,8 +14,8 @@ const TOP_SIDE_EFFECT_COUNT = 3;
 const MAX_TREND_POINT_COUNT = 60;
 
 export interface Journey {
-  firstShot: Shot | null;
-  newestShot: Shot | null;
+  /** Oldest first. */
+  dosePeriods: DosePeriod[];
   shotCount: number;
   startWeightKg: number | null;
   currentWeightKg: number | null;
@@ -29,8 +30,7 @@ export async function loadJourneyCard(db: Db): Promise<Journey> {
   const weights = await listWeights(db, ALL_DATES);
   const startWeightKg = await findStartWeightKg(db);
   return {
-    firstShot: await findFirstShot(db),
-    newestShot: await findNewestShot(db),
+    dosePeriods: await listDosePeriods(db),
     shotCount: await countShots(db),
     startWeightKg,
     currentWeightKg: weights.at(-1)?.weightKg ?? null,

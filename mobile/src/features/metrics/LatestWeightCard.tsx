@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/design/AppText';
-import { Badge } from '@/design/Badge';
 import { TouchableCard } from '@/design/Card';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
@@ -13,9 +12,10 @@ import { useTheme } from '@/design/useTheme';
 import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
-import { describeWeightChange, metricsText } from '@/i18n/metrics';
+import { describeWeightChange, metricsText, type WeightChangeText } from '@/i18n/metrics';
 
 import { loadLatestWeight, type LatestWeight } from './loadLatestWeight';
+import { WeightChangeBadge } from './WeightChangeBadge';
 
 const text = metricsText.latestWeight;
 
@@ -24,7 +24,7 @@ interface WeightCardProps {
   subtitle: string;
   accessibilityLabel?: string;
   /** Without a change to show, the card ends in a plus sign. */
-  change?: ReturnType<typeof describeWeightChange>;
+  change?: WeightChangeText;
 }
 
 function WeightCard({ title, subtitle, accessibilityLabel, change }: WeightCardProps) {
@@ -41,9 +41,7 @@ function WeightCard({ title, subtitle, accessibilityLabel, change }: WeightCardP
             <AppText variant="heading">{title}</AppText>
             <Caption>{subtitle}</Caption>
           </Column>
-          {change && (
-            <Badge label={change.label} accent={change.direction === 'down' ? 'green' : 'slate'} />
-          )}
+          {change && <WeightChangeBadge {...change} />}
         </Row>
         {!change && <Plus color={colors.primary} size={22} />}
       </Row>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { findEntryInstant } from '@/core/calendar';
 import { toLocalTime } from '@/core/dates';
 import type { MetricEntry } from '@/core/records/metric';
@@ -20,7 +22,10 @@ interface MetricEntryListProps {
   onOpen: (id: string) => void;
 }
 
-export function MetricEntryList({ entries, onOpen }: MetricEntryListProps) {
+export const MetricEntryList = memo(function MetricEntryList({
+  entries,
+  onOpen,
+}: MetricEntryListProps) {
   const formatter = useFormatter();
   const profile = useProfile();
   return (
@@ -36,4 +41,4 @@ export function MetricEntryList({ entries, onOpen }: MetricEntryListProps) {
       ))}
     </ListCard>
   );
-}
+});

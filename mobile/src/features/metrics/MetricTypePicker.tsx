@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { METRIC_TYPES, type MetricType } from '@/core/records/metric';
@@ -18,7 +18,10 @@ interface MetricTypePickerProps {
 }
 
 /** One scrolling row, so that the value field stays above the keyboard. */
-export function MetricTypePicker({ value, onChange }: MetricTypePickerProps) {
+export const MetricTypePicker = memo(function MetricTypePicker({
+  value,
+  onChange,
+}: MetricTypePickerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
 
   function revealChip({ nativeEvent }: LayoutChangeEvent): void {
@@ -49,7 +52,7 @@ export function MetricTypePicker({ value, onChange }: MetricTypePickerProps) {
       </Row>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.md },

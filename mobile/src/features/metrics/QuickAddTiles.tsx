@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getDisplayUnit } from '@/core/units';
@@ -23,7 +24,12 @@ import { loadQuickAddTiles, type QuickAddTileData } from './loadQuickAddTiles';
 import { addAmountToday } from './metricOperations';
 import { showMetricToast } from './showMetricToast';
 
-function QuickAddTile({ type, total, dailyTarget, usualAmount }: QuickAddTileData) {
+const QuickAddTile = memo(function QuickAddTile({
+  type,
+  total,
+  dailyTarget,
+  usualAmount,
+}: QuickAddTileData) {
   const context = useAppContext();
   const { formatAmount, formatMetric } = context.formatter;
   const profile = useProfile();
@@ -70,7 +76,7 @@ function QuickAddTile({ type, total, dailyTarget, usualAmount }: QuickAddTileDat
       </Touchable>
     </Card>
   );
-}
+});
 
 /** Today's water and protein, each with a button that adds the user's usual amount. */
 export function QuickAddTiles() {

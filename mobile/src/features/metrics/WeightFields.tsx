@@ -15,6 +15,7 @@ import { metricNames } from '@/i18n/names';
 import { loadWeightDay } from './loadMetricDay';
 import { MetricDateCard } from './MetricDateCard';
 import type { MetricForm } from './useMetricForm';
+import { WeightChangeBadge } from './WeightChangeBadge';
 import { WeightRuler } from './WeightRuler';
 
 /** Where the ruler rests for a user without any weight. It is never saved by itself. */
@@ -74,9 +75,9 @@ export function WeightFields({ form, editedEntry }: WeightFieldsProps) {
         />
         <Column align="center" gap="sm">
           {change ? (
-            <Badge
+            <WeightChangeBadge
+              direction={change.direction}
               label={text.sinceLastEntry(change.label)}
-              accent={change.direction === 'down' ? 'green' : 'slate'}
             />
           ) : (
             <Badge label={text.rulerHint} accent="slate" />

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/core/dates';
 import type { DailyMetricType, MetricEntry, WeightPoint } from '@/core/records/metric';
 import type { Db } from '@/db/database';
-import { findGoal } from '@/db/goalRepository';
+import { findDailyTargets } from '@/db/goalRepository';
 import { findMetricEntryById, listMetricEntries } from '@/db/metricRepository';
 
 import { findPrecedingWeight } from './findPrecedingWeight';
@@ -15,7 +15,7 @@ export async function loadMetricDay(
 ): Promise<{ otherEntries: MetricEntry[]; dailyTarget: number | null }> {
   return {
     otherEntries: await listMetricEntries(db, date, { type, excludedId: entryId }),
-    dailyTarget: (await findGoal(db))?.dailyTargets[type] ?? null,
+    dailyTarget: (await findDailyTargets(db))[type] ?? null,
   };
 }
 

@@ -3,7 +3,7 @@ import { getUsualAmount, listQuickAmounts, USUAL_AMOUNT_SAMPLE_SIZE } from '@/co
 import type { DailyMetricType } from '@/core/records/metric';
 import type { UnitPreferences } from '@/core/units';
 import type { Db } from '@/db/database';
-import { findGoal } from '@/db/goalRepository';
+import { findDailyTargets } from '@/db/goalRepository';
 import { listDailyTotals, listNewestValues } from '@/db/metricRepository';
 
 const QUICK_ADD_TYPES = ['water', 'protein'] as const;
@@ -22,14 +22,14 @@ export async function loadQuickAddTiles(
   units: UnitPreferences,
 ): Promise<QuickAddTileData[]> {
   const dailyTotals = await listDailyTotals(db, { from: today, to: today });
-  const goal = await findGoal(db);
+  const dailyTargets = await findDailyTargets(db);
   const tiles: QuickAddTileData[] = [];
   for (const type of QUICK_ADD_TYPES) {
     const recentValues = await listNewestValues(db, type, USUAL_AMOUNT_SAMPLE_SIZE);
     tiles.push({
       type,
       total: dailyTotals.find((dailyTotal) => dailyTotal.type === type)?.total ?? 0,
-      dailyTarget: goal?.dailyTargets[type] ?? null,
+      dailyTarget: dailyTargets[type] ?? null,
       usualAmount: getUsualAmount(recentValues, listQuickAmounts(type, units)[0]),
     });
   }

@@ -1,7 +1,7 @@
 import { getWeekRange, type IsoDate } from '@/core/dates';
 import { countElapsedDays, summarizeMetrics, type MetricSummary } from '@/core/metricSummary';
 import type { Db } from '@/db/database';
-import { findGoal } from '@/db/goalRepository';
+import { findDailyTargets } from '@/db/goalRepository';
 import { listDailyTotals } from '@/db/metricRepository';
 
 export interface WeekTotals {
@@ -16,7 +16,7 @@ export async function loadWeekTotals(
 ): Promise<WeekTotals> {
   const range = getWeekRange(today, firstWeekday);
   const dailyTotals = await listDailyTotals(db, range);
-  const dailyTargets = (await findGoal(db))?.dailyTargets ?? {};
+  const dailyTargets = await findDailyTargets(db);
   return {
     elapsedDayCount: countElapsedDays(range, today),
     summaries: summarizeMetrics({ dailyTotals, dailyTargets, range, today }),

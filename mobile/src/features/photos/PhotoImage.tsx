@@ -19,8 +19,8 @@ interface PhotoImageProps {
   resizeMode?: 'cover' | 'contain';
   /** Omit it inside a control that has its own label. */
   accessibilityLabel?: string;
-  /** Shown when the file is missing or unreadable. */
-  missingMessage?: string;
+  /** Shown when the file is missing or unreadable. Null shows only an icon. */
+  missingMessage?: string | null;
 }
 
 export function PhotoImage({
@@ -44,9 +44,11 @@ export function PhotoImage({
       {isMissing && (
         <View style={styles.missing}>
           <ImageOff color={colors.mutedText} size={22} />
-          <Caption align="center" maxFontSizeMultiplier={1.2}>
-            {missingMessage}
-          </Caption>
+          {missingMessage !== null && (
+            <Caption align="center" maxFontSizeMultiplier={1.2}>
+              {missingMessage}
+            </Caption>
+          )}
         </View>
       )}
       {uri && !isMissing && (

@@ -19,8 +19,8 @@ interface ThumbnailProps {
 
 function Thumbnail({ photo, isSelected, onPress }: ThumbnailProps) {
   const { colors } = useTheme();
-  const { formatDate } = useFormatter();
-  const isThisYear = photo.takenOn.slice(0, 4) === useToday().slice(0, 4);
+  const { formatShortDate } = useFormatter();
+  const today = useToday();
   return (
     <Touchable
       role="radio"
@@ -38,7 +38,7 @@ function Thumbnail({ photo, isSelected, onPress }: ThumbnailProps) {
         </View>
       )}
       <Caption align="center" maxFontSizeMultiplier={1.3} style={styles.date}>
-        {formatDate(photo.takenOn, isThisYear ? 'monthDay' : 'monthDayYear')}
+        {formatShortDate(photo.takenOn, today)}
       </Caption>
     </Touchable>
   );

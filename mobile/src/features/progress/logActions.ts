@@ -10,8 +10,12 @@ export const WEIGHT_FORM_ACTION: Action = {
   onPress: () => router.push({ pathname: '/log/metric', params: { type: 'weight' } }),
 };
 
-/** Its label says shot or pill, by the current medication. */
-export function useShotFormAction(): Action {
-  const form = useProfile().medication?.form ?? 'injection';
-  return { label: progressText.logDose(doseNouns[form]), onPress: () => router.push('/log/shot') };
+/** The action of an empty state: log a shot or pill, or a weight when there is no medication. */
+export function useFirstEntryAction(): Action {
+  const { medication } = useProfile();
+  if (!medication) return WEIGHT_FORM_ACTION;
+  return {
+    label: progressText.logDose(doseNouns[medication.form]),
+    onPress: () => router.push('/log/shot'),
+  };
 }

@@ -1,13 +1,26 @@
 import type { ChartPoint } from '@/core/chart/scale';
 import { fromEpochDay, toEpochDay } from '@/core/dates';
 import type { WeightPoint } from '@/core/records/metric';
-import { fromStoredValue, getScalarWeightUnit, toStoredValue, type WeightUnit } from '@/core/units';
+import {
+  fromStoredValue,
+  getScalarWeightUnit,
+  toStoneAndPounds,
+  toStoredValue,
+  type WeightUnit,
+} from '@/core/units';
 import type { TimeSeriesChartProps } from '@/design/charts/TimeSeriesChart';
 import type { Formatter } from '@/i18n/formatter';
 import { progressText } from '@/i18n/progress';
 
 /** Keeps an ordinary daily fluctuation from filling the chart. */
-const MIN_SPAN_KG = 2;
+export const MIN_WEIGHT_SPAN_KG = 2;
+
+const STONE_AXIS_WIDTH = 52;
+
+function formatStoneTick(totalPounds: number): string {
+  const { stone, pounds } = toStoneAndPounds(toStoredValue(totalPounds, 'lb'));
+  return `${stone} st ${pounds}`;
+}
 
 export function toChartPoints(weights: readonly WeightPoint[], unit: WeightUnit): ChartPoint[] {
   return weights.map(({ date, weightKg }) => ({
@@ -27,11 +40,14 @@ export function createWeightChartProps(
   const descriptions = endWeights.map(({ date, weightKg }) =>
     progressText.weightOnDate(formatWeight(weightKg, unit), formatDate(date, 'monthDayYear')),
   );
+  const axisProps =
+    unit === 'st'
+      ? { formatValue: formatStoneTick, valueAxisWidth: STONE_AXIS_WIDTH }
+      : { formatValue: (y: number) => formatNumber(y), valueUnit: unit };
   return {
+    ...axisProps,
     summary: progressText.weightChartSummary(descriptions),
-    valueUnit: axisUnit,
-    minValueSpan: fromStoredValue(MIN_SPAN_KG, axisUnit),
-    formatValue: (y: number) => formatNumber(y),
+    minValueSpan: fromStoredValue(MIN_WEIGHT_SPAN_KG, axisUnit),
     formatTick: ({ date, style }) => formatDate(date, style),
     describePoint: ({ x, y }: ChartPoint) => ({
       title: formatWeight(toStoredValue(y, axisUnit), unit),

@@ -16,7 +16,6 @@ import { useProfile } from '@/features/runtime/useProfile';
 import { DoseBadge } from '@/features/shots/DoseBadge';
 import { doseNouns } from '@/i18n/names';
 import { pluralize } from '@/i18n/plural';
-import { formatDateRange } from '@/i18n/progress';
 import { resultsText } from '@/i18n/results';
 
 import type { Results } from './loadResults';
@@ -29,7 +28,7 @@ function PeriodRow({ period, weights }: { period: DosePeriod; weights: WeightPoi
   const formatter = useFormatter();
   const { weightUnit } = useProfile();
   const { medication, doseMg, shotCount, firstShotDate, lastShotDate } = period;
-  const dates = formatDateRange(formatter, { from: firstShotDate, to: lastShotDate }, useToday());
+  const dates = formatter.formatDateRange({ from: firstShotDate, to: lastShotDate }, useToday());
   const change = computePeriodChange(period, weights);
   const weeklyChangeKg = change?.weeklyChangeKg ?? null;
   return (

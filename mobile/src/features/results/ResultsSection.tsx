@@ -16,7 +16,7 @@ import { WeightTrendCard } from './WeightTrendCard';
 
 export function ResultsSection() {
   const { firstWeekday } = useAppContext().locale;
-  const { medication } = useProfile();
+  const { medication, intervalDays } = useProfile();
   const today = useToday();
   const query = useRecordQuery({
     key: ['results', today, firstWeekday],
@@ -24,7 +24,9 @@ export function ResultsSection() {
     load: (db) => loadResults(db, today, firstWeekday),
     keepsPreviousData: true,
   });
-  const isDaily = medication !== null && getPresetIntervalDays(medication) === 1;
+  const isInjected = medication?.form === 'injection';
+  const hasDaysBetweenShots =
+    isInjected && getPresetIntervalDays(medication) > 1 && intervalDays > 1;
   return (
     <ScreenScrollView>
       <QueryView query={query} loadingHeight={350}>
@@ -32,10 +34,10 @@ export function ResultsSection() {
           <>
             <WeightTrendCard results={results} />
             <GoalCard />
-            {!isDaily && <SideEffectPatternCard patterns={results.patterns} />}
+            {hasDaysBetweenShots && <SideEffectPatternCard patterns={results.patterns} />}
             <DoseHistoryCard results={results} />
             <SeverityCard weeks={results.weeklySeverity} />
-            {medication?.form !== 'oral' && <PainBySiteCard sites={results.patterns.painBySite} />}
+            {isInjected && <PainBySiteCard sites={results.patterns.painBySite} />}
             <AveragesCard metrics={results.metricAverages} />
           </>
         )}

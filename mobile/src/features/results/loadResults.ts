@@ -18,7 +18,7 @@ import type { WeightPoint } from '@/core/records/metric';
 import { summarizeWeeklySeverity, type WeekSeverity } from '@/core/weeklySeverity';
 import type { Db } from '@/db/database';
 import { listDosePeriods } from '@/db/dosePeriodRepository';
-import { findGoal } from '@/db/goalRepository';
+import { findDailyTargets } from '@/db/goalRepository';
 import { listDailyTotals } from '@/db/metricRepository';
 import { listNewestShots } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
@@ -61,7 +61,7 @@ export async function loadResults(db: Db, today: IsoDate, firstWeekday: number):
   const sideEffects = await listSideEffects(db, severityRange);
   const range = getTrailingRange(today, AVERAGE_DAY_COUNT);
   const dailyTotals = await listDailyTotals(db, range);
-  const dailyTargets = (await findGoal(db))?.dailyTargets ?? {};
+  const dailyTargets = await findDailyTargets(db);
   return {
     weights: await listWeights(db, ALL_DATES),
     startWeightKg: await findStartWeightKg(db),

@@ -48,13 +48,33 @@ test('a shorter range counts and draws only its own weights', async () => {
   expect(screen.getByRole('img', { name })).toBeVisible();
 });
 
+function measureWeightChart() {
+  const chart = screen.getByRole('img', { name: /^Weight chart/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 326 } } });
+  return chart;
+}
+
+test('the weight axis is in stone for a user of stone', async () => {
+  await renderResults({ metrics, profile: buildProfile({ weightUnit: 'st' }) });
+  const chart = measureWeightChart();
+  expect(within(chart).getByText('15 st 0', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a tap on the weight chart reads the nearest weight', async () => {
+  await renderResults({ metrics });
+  const chart = measureWeightChart();
+  const touchEvent = { nativeEvent: { locationX: 170, pageX: 200, pageY: 300 } };
+  fireEvent(chart, 'responderGrant', touchEvent);
+  fireEvent(chart, 'responderRelease', touchEvent);
+  expect(within(chart).getByText('96 kg', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test.each([1, 2, 2000])('a chart of %d weights is drawn with its dose', async (weightCount) => {
   const weights = Array.from({ length: weightCount }, (_, daysAgo) =>
     buildMetric('weight', 90 + daysAgo / 100, addDays('2027-01-11', -daysAgo)),
   );
   await renderResults({ metrics: weights, shots: [buildShot('2027-01-04')] });
-  const chart = screen.getByRole('img', { name: /^Weight chart/ });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 326 } } });
+  const chart = measureWeightChart();
   expect(within(chart).getByText('2.5 mg', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
@@ -109,6 +129,19 @@ describe('patterns', () => {
     await renderResults({ shots });
     expect(screen.getByText('From 8 rated shots')).toBeVisible();
     expect(screen.getByText('4 of 10 · 4 ratings')).toBeVisible();
+  });
+
+  test('a custom medication that is injected daily has no pattern by day', async () => {
+    const medication = { medicationId: 'other', customName: 'Victoza', form: 'injection' } as const;
+    await renderResults({ profile: buildProfile({ medication, intervalDays: 1 }) });
+    expect(screen.getByText('Pain by site')).toBeVisible();
+    expect(screen.queryByText(/by day after shot/)).toBeNull();
+  });
+
+  test('someone who has not started has neither pattern', async () => {
+    await renderResults({ profile: buildProfile({ medication: null, doseMg: null }) });
+    expect(screen.getByText('Results by dose')).toBeVisible();
+    expect(screen.queryByText(/by day after shot|Pain by site/)).toBeNull();
   });
 
   test('a daily pill has neither pattern', async () => {

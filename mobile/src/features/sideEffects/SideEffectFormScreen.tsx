@@ -22,7 +22,7 @@ import { loadSideEffectForm, type SideEffectFormData } from './loadSideEffectFor
 import { RedFlagsRow } from './RedFlagsRow';
 import { SeverityCard } from './SeverityCard';
 import { createSideEffectFormValues, toSideEffect } from './sideEffectFormValues';
-import { deleteSideEffect, restoreSideEffect, saveSideEffect } from './sideEffectOperations';
+import { deleteSideEffect, saveSideEffect, writeSideEffect } from './sideEffectOperations';
 
 interface SideEffectFormProps extends SideEffectFormData {
   title: string;
@@ -55,7 +55,7 @@ function SideEffectForm({ editedSideEffect, customKinds, title, date }: SideEffe
   async function deleteEntry(sideEffect: SideEffect): Promise<void> {
     await deleteSideEffect(context, sideEffect.id);
     showUndoToast(context, text.deleted(sideEffect.kind), () =>
-      restoreSideEffect(context, sideEffect),
+      writeSideEffect(context, sideEffect),
     );
   }
 

@@ -6,8 +6,8 @@ import { refreshRecords } from '@/features/runtime/refreshRecords';
 
 type SideEffectContext = Pick<AppContext, 'clock' | 'database' | 'queryClient'>;
 
-/** Writes `sideEffect` unchanged, which undoes its deletion. */
-export async function restoreSideEffect(
+/** Writes `sideEffect` without validation, which also undoes its deletion. */
+export async function writeSideEffect(
   context: SideEffectContext,
   sideEffect: SideEffect,
 ): Promise<void> {
@@ -18,7 +18,7 @@ export async function restoreSideEffect(
 /** Inserts or updates `draft`, or throws a `ValidationError`. */
 export async function saveSideEffect(context: SideEffectContext, draft: SideEffect): Promise<void> {
   const schema = createSideEffectEntrySchema(context.clock.now());
-  await restoreSideEffect(context, validateRecord(schema, { ...draft, importId: null }));
+  await writeSideEffect(context, validateRecord(schema, { ...draft, importId: null }));
 }
 
 export async function deleteSideEffect(context: SideEffectContext, id: string): Promise<void> {

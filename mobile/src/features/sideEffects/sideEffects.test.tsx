@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { ALL_DATES } from '@/core/dates';
+import { ALL_DATES, MINUTE_MS } from '@/core/dates';
 import { listSideEffects } from '@/db/sideEffectRepository';
 import { buildSideEffect } from '@dev/testing/records';
-import { renderApp, type TestApp } from '@dev/testing/renderApp';
+import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { setTimeZone } from '@dev/testing/timeZones';
 import { enterText, pickTime, press, setAppState } from '@dev/testing/userActions';
 
@@ -152,6 +152,17 @@ describe('the urgent banner', () => {
 
     app.clock.setNow(new Date('2027-01-13T09:01'));
     await setAppState('active');
+
+    expect(screen.queryByText(URGENT_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('clears at the 48-hour mark while Today stays open', async () => {
+    const app = await renderApp({ sideEffects: [severeVomiting], now: '2027-01-13T08:59' });
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+
+    app.clock.setNow(new Date('2027-01-13T09:01'));
+    await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+    await flushUpdates();
 
     expect(screen.queryByText(URGENT_TITLE)).not.toBeOnTheScreen();
   });

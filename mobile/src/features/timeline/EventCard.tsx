@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TimelineEvent } from '@/core/timeline';
 import { AppText, Caption } from '@/design/AppText';
-import { Card } from '@/design/Card';
+import { TouchableCard } from '@/design/Card';
 import { Column, Row } from '@/design/layout';
 import { radius, spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
@@ -12,7 +13,7 @@ import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { DoseBadge } from '@/features/shots/DoseBadge';
 
-import { describeEvent, getEventStyle } from './describeEvent';
+import { describeEvent, getEventHref, getEventStyle } from './describeEvent';
 
 /** Milestones and changes are tinted, so that they stand out from routine shots. */
 export const EventCard = memo(function EventCard({ event }: { event: TimelineEvent }) {
@@ -24,7 +25,10 @@ export const EventCard = memo(function EventCard({ event }: { event: TimelineEve
   const { color, tint } = accents[getEventStyle(event).accent];
   const isRoutine = event.type === 'shot' || event.type === 'photo';
   return (
-    <Card style={[styles.card, !isRoutine && { backgroundColor: tint }]}>
+    <TouchableCard
+      onPress={() => router.navigate(getEventHref(event))}
+      style={[styles.card, !isRoutine && { backgroundColor: tint }]}
+    >
       <Row wrap justify="space-between">
         <Column style={styles.texts}>
           <AppText
@@ -43,15 +47,21 @@ export const EventCard = memo(function EventCard({ event }: { event: TimelineEve
           <DoseBadge medicationId={event.shot.medicationId} doseMg={event.shot.doseMg} />
         )}
         {event.type === 'photo' && (
-          <PhotoImage fileName={event.photo.fileName} style={styles.photo} />
+          <PhotoImage fileName={event.photo.fileName} missingMessage={null} style={styles.photo} />
         )}
       </Row>
-    </Card>
+    </TouchableCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.md, paddingVertical: spacing.gap, paddingHorizontal: 14 },
+  card: {
+    flex: 1,
+    marginBottom: spacing.gap,
+    borderRadius: radius.md,
+    paddingVertical: spacing.gap,
+    paddingHorizontal: 14,
+  },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: '60%' },
   photo: { width: 60, height: 80, borderRadius: radius.sm },
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Milestone from 'lucide-react-native/icons/milestone';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
@@ -12,10 +11,10 @@ import { ScreenScrollView } from '@/design/Screen';
 import { screenContentStyle } from '@/design/ScreenFrame';
 import { spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
-import { useShotFormAction } from '@/features/progress/logActions';
+import { useFirstEntryAction } from '@/features/progress/logActions';
 import { timelineText } from '@/i18n/timeline';
 
-import { getEventHref, getEventStyle } from './describeEvent';
+import { getEventStyle } from './describeEvent';
 import { EventCard } from './EventCard';
 import { useTimelineQuery } from './useTimelineQuery';
 
@@ -35,21 +34,16 @@ function renderEventIcon(event: TimelineEvent) {
   );
 }
 
-/** Timeline passes the row's data, although its declarations name a DOM event. */
-function openEvent(event: unknown): void {
-  router.navigate(getEventHref(event as TimelineEvent));
-}
-
 export function TimelineSection() {
   const { colors } = useTheme();
-  const shotAction = useShotFormAction();
+  const entryAction = useFirstEntryAction();
   const query = useTimelineQuery();
 
   if (query.isError || !query.data?.length) {
     return (
       <ScreenScrollView>
         <QueryView query={query} loadingHeight={260}>
-          {() => <EmptyState icon={Milestone} {...timelineText.empty} action={shotAction} />}
+          {() => <EmptyState icon={Milestone} {...timelineText.empty} action={entryAction} />}
         </QueryView>
       </ScreenScrollView>
     );
@@ -66,22 +60,27 @@ export function TimelineSection() {
       data={query.data}
       // The declarations require `data` and `renderItem` here, which Timeline supplies itself.
       options={listProps as ComponentProps<typeof Timeline>['options']}
-      showTime={false}
+      // Timeline wraps its detail column in a touchable that accepts no role. The card is a button
+      // of its own, so it takes the time column, which this format puts after the line.
+      columnFormat="single-column-right"
+      renderTime={renderEventCard}
+      renderDetail={() => null}
       lineColor={colors.primaryTint}
       lineWidth={LINE_WIDTH}
-      renderDetail={renderEventCard}
       renderCircle={renderEventIcon}
-      onEventPress={openEvent}
       listViewContainerStyle={styles.list}
-      eventContainerStyle={styles.event}
-      eventDetailStyle={styles.detail}
+      eventContainerStyle={styles.line}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { ...screenContentStyle, gap: 0 },
-  event: { marginLeft: (ICON_SIZE - LINE_WIDTH) / 2, paddingLeft: ICON_SIZE / 2 + spacing.sm },
-  detail: { paddingTop: 0, paddingBottom: spacing.gap },
+  line: {
+    flex: 0,
+    marginLeft: (ICON_SIZE - LINE_WIDTH) / 2,
+    marginRight: ICON_SIZE / 2 + spacing.sm,
+    paddingRight: 0,
+  },
   icon: { position: 'absolute', top: 0, left: 0 },
 });

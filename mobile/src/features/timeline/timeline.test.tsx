@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildMetric, buildShot } from '@dev/testing/records';
-import { flushUpdates, renderApp } from '@dev/testing/renderApp';
+import { buildMetric, buildProfile, buildShot } from '@dev/testing/records';
+import { renderApp } from '@dev/testing/renderApp';
 import type { TestOptions } from '@dev/testing/testContext';
 import { press } from '@dev/testing/userActions';
 
@@ -17,6 +17,12 @@ test('an empty journey offers to log a shot', async () => {
   const app = await renderTimeline({});
   await press('Log shot');
   expect(app.getPathname()).toBe('/log/shot');
+});
+
+test('an empty journey offers to log a weight to someone who has not started', async () => {
+  const app = await renderTimeline({ profile: buildProfile({ medication: null, doseMg: null }) });
+  await press('Log weight');
+  expect(app.getPathname()).toBe('/log/metric');
 });
 
 test('changes, milestones and photos are listed newest first', async () => {
@@ -47,8 +53,7 @@ test('deleting a shot opened from the journey corrects the events', async () => 
   await renderTimeline({
     shots: [buildShot('2026-12-28'), buildShot('2027-01-04', { doseMg: 5 })],
   });
-  fireEvent.press(screen.getByText('First shot'));
-  await flushUpdates();
+  await press(/^First shot/);
   await press('Delete');
   expect(screen.getByText('First shot')).toBeVisible();
   expect(screen.queryByText('Dose increased')).toBeNull();

@@ -6,7 +6,6 @@ import { AppText, Caption } from '@/design/AppText';
 import { IconButton } from '@/design/IconButton';
 import { Column, Row } from '@/design/layout';
 import { useFormatter, useToday } from '@/features/runtime/useAppContext';
-import { formatDateRange } from '@/i18n/progress';
 import { weekText } from '@/i18n/week';
 
 interface WeekPagerProps {
@@ -17,7 +16,7 @@ interface WeekPagerProps {
 }
 
 export function WeekPager({ range, weeksAgo, hasEarlierWeek, onChange }: WeekPagerProps) {
-  const rangeText = formatDateRange(useFormatter(), range, useToday());
+  const rangeText = useFormatter().formatDateRange(range, useToday());
   return (
     <Row>
       <IconButton

@@ -11,7 +11,7 @@ import { metricStyles } from '@/design/recordStyles';
 import { ScreenScrollView } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
 import { GoalCard } from '@/features/goals/GoalCard';
-import { useShotFormAction } from '@/features/progress/logActions';
+import { useFirstEntryAction } from '@/features/progress/logActions';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { weekText } from '@/i18n/week';
@@ -24,7 +24,7 @@ import { WeekSideEffectsCard } from './WeekSideEffectsCard';
 import { WeekWeightCard } from './WeekWeightCard';
 
 function EmptyWeek({ isCurrent }: { isCurrent: boolean }) {
-  const shotAction = useShotFormAction();
+  const entryAction = useFirstEntryAction();
   const calendarAction = {
     label: weekText.openCalendar,
     onPress: () => router.navigate('/calendar'),
@@ -33,12 +33,12 @@ function EmptyWeek({ isCurrent }: { isCurrent: boolean }) {
     <EmptyState
       icon={CalendarDays}
       {...(isCurrent ? weekText.emptyCurrentWeek : weekText.emptyPastWeek)}
-      action={isCurrent ? shotAction : calendarAction}
+      action={isCurrent ? entryAction : calendarAction}
     />
   );
 }
 
-function WeekMetrics({ week: { metrics }, isCurrent }: { week: Week; isCurrent: boolean }) {
+function WeekMetrics({ week: { metrics, isCurrent } }: { week: Week }) {
   const text = weekText.metrics;
   const hasTargets = metrics.some(({ dailyTarget }) => dailyTarget !== null);
   if (metrics.length === 0 && !isCurrent) return null;
@@ -67,7 +67,7 @@ function WeekMetrics({ week: { metrics }, isCurrent }: { week: Week; isCurrent: 
 }
 
 function WeekContent({ week }: { week: Week }) {
-  const isCurrent = useToday() <= week.range.to;
+  const { isCurrent } = week;
   if (!week.hasEntries) {
     return (
       <>
@@ -83,7 +83,7 @@ function WeekContent({ week }: { week: Week }) {
       {isCurrent && <GoalCard />}
       <WeekShotsCard week={week} />
       <WeekSideEffectsCard week={week} />
-      <WeekMetrics week={week} isCurrent={isCurrent} />
+      <WeekMetrics week={week} />
     </Fragment>
   );
 }

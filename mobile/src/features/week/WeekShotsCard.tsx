@@ -47,10 +47,12 @@ function DayStrip({ week: { range, shots } }: { week: Week }) {
   );
 }
 
+/** Draws nothing for a user without a medication or a shot in the week. */
 export function WeekShotsCard({ week }: { week: Week }) {
   const { medication } = useProfile();
   const { shots } = week;
-  const form = shots[shots.length - 1]?.form ?? medication?.form ?? 'injection';
+  const form = shots[shots.length - 1]?.form ?? medication?.form;
+  if (!form) return null;
   return (
     <Card>
       <CardHeader

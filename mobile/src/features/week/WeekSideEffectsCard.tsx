@@ -11,7 +11,7 @@ import { countEntries, type Week } from './loadWeek';
 const text = weekText.sideEffects;
 
 export function WeekSideEffectsCard({ week }: { week: Week }) {
-  const { sideEffects, previousSideEffectCount, hasEarlierEntries } = week;
+  const { sideEffects, previousSideEffectCount, hasEarlierEntries, isCurrent } = week;
   const totalCount = countEntries(sideEffects);
   const isComparable = hasEarlierEntries && totalCount + previousSideEffectCount > 0;
   return (
@@ -28,7 +28,7 @@ export function WeekSideEffectsCard({ week }: { week: Week }) {
         </Row>
       ))}
       {isComparable && (
-        <Caption>{text.describeChange(totalCount - previousSideEffectCount)}</Caption>
+        <Caption>{text.describeChange(totalCount - previousSideEffectCount, isCurrent)}</Caption>
       )}
     </Card>
   );

@@ -1,14 +1,14 @@
 import { listDates, toEpochDay } from '@/core/dates';
-import { Badge } from '@/design/Badge';
 import { Card } from '@/design/Card';
 import { TimeSeriesChart } from '@/design/charts/TimeSeriesChart';
 import { ListCard, ListRow } from '@/design/List';
 import { metricStyles } from '@/design/recordStyles';
 import { useTheme } from '@/design/useTheme';
+import { WeightChangeBadge } from '@/features/metrics/WeightChangeBadge';
 import { CardHeader } from '@/features/progress/CardHeader';
 import { WEIGHT_FORM_ACTION } from '@/features/progress/logActions';
 import { createWeightChartProps, toChartPoints } from '@/features/progress/weightChart';
-import { useFormatter, useToday } from '@/features/runtime/useAppContext';
+import { useFormatter } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { describeWeightChange } from '@/i18n/metrics';
 import { metricNames } from '@/i18n/names';
@@ -18,12 +18,12 @@ import type { Week } from './loadWeek';
 
 const text = weekText.weight;
 
-export function WeekWeightCard({ week: { range, weights, previousWeight } }: { week: Week }) {
+export function WeekWeightCard({ week }: { week: Week }) {
+  const { range, isCurrent, weights, previousWeight } = week;
   const formatter = useFormatter();
   const { formatDate, formatWeight } = formatter;
   const { weightUnit } = useProfile();
   const { accents } = useTheme();
-  const isCurrentWeek = useToday() <= range.to;
   const [firstWeight] = weights;
   const lastWeight = weights[weights.length - 1];
 
@@ -34,34 +34,31 @@ export function WeekWeightCard({ week: { range, weights, previousWeight } }: { w
           {...metricStyles.weight}
           title={metricNames.weight}
           subtitle={weekText.noneLogged}
-          onPress={isCurrentWeek ? WEIGHT_FORM_ACTION.onPress : undefined}
+          onPress={isCurrent ? WEIGHT_FORM_ACTION.onPress : undefined}
         />
       </ListCard>
     );
   }
 
   const baseline = previousWeight ?? firstWeight;
-  const change = describeWeightChange(
-    formatter,
-    lastWeight.weightKg - baseline.weightKg,
-    weightUnit,
-  );
   const hasChange = baseline !== lastWeight;
-  const describeWeekday = hasChange ? text.sinceDay : text.loggedOn;
+  const changeKg = lastWeight.weightKg - baseline.weightKg;
+  const subtitle = hasChange
+    ? text.baseline(
+        formatWeight(baseline.weightKg, weightUnit),
+        formatDate(baseline.date, 'monthDay'),
+      )
+    : text.loggedOn(formatDate(baseline.date, 'weekday'));
   const color = accents[metricStyles.weight.accent].color;
   return (
     <Card>
       <CardHeader
         {...metricStyles.weight}
         title={formatWeight(lastWeight.weightKg, weightUnit)}
-        subtitle={
-          previousWeight
-            ? text.sinceWeekBefore
-            : describeWeekday(formatDate(baseline.date, 'weekday'))
-        }
+        subtitle={subtitle}
         detail={
           hasChange && (
-            <Badge label={change.label} accent={change.direction === 'down' ? 'green' : 'slate'} />
+            <WeightChangeBadge {...describeWeightChange(formatter, changeKg, weightUnit)} />
           )
         }
       />

@@ -3,7 +3,7 @@ import { summarizeMetric, summarizeMetrics, type MetricSummary } from '@/core/me
 import type { WeightPoint } from '@/core/records/metric';
 import type { Shot } from '@/core/records/shot';
 import type { Db } from '@/db/database';
-import { findGoal } from '@/db/goalRepository';
+import { findDailyTargets } from '@/db/goalRepository';
 import { findFirstEntryDate } from '@/db/historyRepository';
 import { listDailyTotals } from '@/db/metricRepository';
 import { listShots } from '@/db/shotRepository';
@@ -18,6 +18,8 @@ export interface WeekMetric extends MetricSummary {
 
 export interface Week {
   range: DateRange;
+  /** Whether `range` contains today. */
+  isCurrent: boolean;
   shots: Shot[];
   weights: WeightPoint[];
   /** The last weight of the week before. */
@@ -36,7 +38,7 @@ export function countEntries(summaries: readonly SideEffectSummary[]): number {
 export async function loadWeek(db: Db, range: DateRange, today: IsoDate): Promise<Week> {
   const previousRange = { from: addDays(range.from, -DAYS_PER_WEEK), to: addDays(range.from, -1) };
   const dailyTotals = await listDailyTotals(db, { from: previousRange.from, to: range.to });
-  const dailyTargets = (await findGoal(db))?.dailyTargets ?? {};
+  const dailyTargets = await findDailyTargets(db);
   const period = { dailyTotals, dailyTargets, range, today };
   const dates = listDates(range);
   const metrics = summarizeMetrics(period).map((summary) => {
@@ -58,6 +60,7 @@ export async function loadWeek(db: Db, range: DateRange, today: IsoDate): Promis
   const firstEntryDate = await findFirstEntryDate(db);
   return {
     range,
+    isCurrent: today <= range.to,
     shots,
     weights,
     previousWeight: await findLatestWeight(db, previousRange),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMetric, buildShot, buildSideEffect } from '@dev/testing/records';
+import { buildMetric, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { press } from '@dev/testing/userActions';
 
@@ -14,6 +14,13 @@ test('a week without entries offers to log a shot', async () => {
   expect(app.getPathname()).toBe('/log/shot');
 });
 
+test('someone who has not started sees no card for shots', async () => {
+  const profile = buildProfile({ medication: null, doseMg: null });
+  await renderApp({ url, profile, metrics: [buildMetric('weight', 100, '2027-01-11')] });
+  expect(screen.getByText('Side effects')).toBeVisible();
+  expect(screen.queryByText('Shots')).toBeNull();
+});
+
 test('the weight is compared with the last one of the week before', async () => {
   const metrics = [
     buildMetric('weight', 101, '2027-01-04'),
@@ -22,7 +29,7 @@ test('the weight is compared with the last one of the week before', async () => 
   ];
   await renderApp({ url, metrics });
   expect(screen.getByText('↓ 0.8 kg')).toBeVisible();
-  expect(screen.getByText('Change from the week before')).toBeVisible();
+  expect(screen.getByText('Was 100 kg on Jan 8')).toBeVisible();
 });
 
 describe('a daily metric', () => {
@@ -54,7 +61,7 @@ test('side effects are counted by kind and against the week before', async () =>
   const dates = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-10', '2027-01-11'];
   await renderApp({ url, sideEffects: dates.map((date) => buildSideEffect(date)) });
   expect(screen.getByText('2 times · mild on average')).toBeVisible();
-  expect(screen.getByText('1 fewer than the week before')).toBeVisible();
+  expect(screen.getByText('1 fewer than the week before, so far')).toBeVisible();
 });
 
 test('weeks page from the current one back to that of the first entry', async () => {
