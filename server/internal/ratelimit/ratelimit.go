@@ -16,8 +16,8 @@ func (e *ExceededError) Error() string {
 	return fmt.Sprintf("rate limit exceeded, retry after %s", e.RetryAfter)
 }
 
-// Limiter admits a fixed number of requests per key and window. It discards every key when a new
-// window starts, so it needs no eviction.
+// Limiter admits a fixed number of requests per key and window. It discards every key when the
+// window ends, so it needs no eviction.
 type Limiter struct {
 	limit  int
 	window time.Duration
@@ -40,12 +40,24 @@ func (l *Limiter) Admit(key string) error {
 
 	now := l.now()
 	if !now.Before(l.windowEnd) {
-		l.windowEnd = now.Add(l.window)
-		l.requestCounts = map[string]int{}
+		l.startWindow(now)
 	}
 	if l.requestCounts[key] >= l.limit {
 		return &ExceededError{RetryAfter: l.windowEnd.Sub(now)}
 	}
 	l.requestCounts[key]++
 	return nil
+}
+
+// startWindow requires the mutex. Keys can be client addresses, so a timer discards them even if
+// no later request starts a new window.
+func (l *Limiter) startWindow(now time.Time) {
+	requestCounts := map[string]int{}
+	l.requestCounts = requestCounts
+	l.windowEnd = now.Add(l.window)
+	time.AfterFunc(l.window, func() {
+		l.mutex.Lock()
+		defer l.mutex.Unlock()
+		clear(requestCounts)
+	})
 }
