@@ -27,5 +27,6 @@ var redFlags = []string{
 	"Call the provider now: severe abdominal pain, possibly reaching the back, with or without vomiting.",
 	"Call the provider promptly: upper abdominal pain, fever, yellow skin or eyes, or pale stool; persistent nausea, " +
 		"vomiting or diarrhea; no fluid kept down for 12 hours, scant urine or lightheadedness; diarrhea for over " +
-		"2 days, or bloody or black stool; severe constipation; feeling shaky, sweaty or confused.",
+		"2 days, or bloody or black stool; severe constipation; feeling shaky, sweaty or confused; a vision " +
+		"change with diabetes; a racing heart at rest; a neck lump or hoarseness; pregnancy; planned surgery or sedation.",
 }

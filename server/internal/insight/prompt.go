@@ -65,7 +65,7 @@ func buildSystemPrefix() string {
 func buildSystemMessage(query Query) string {
 	if query.Label == nil || query.Label.Source == nil {
 		return systemPrefix + "\nNo label applies. Keep to the general guidance, say that it is general, " +
-			"and state nothing about a specific medication.\n"
+			"and state nothing about a specific medication, not even whether it is injected or swallowed.\n"
 	}
 	var message strings.Builder
 	message.Grow(len(systemPrefix) + typicalLabelBytes)
