@@ -65,7 +65,7 @@ function toEntitlement(purchase: FakePurchase | null, now: Date): StoreEntitleme
 export function createFakeBilling(clock: Clock): FakeBilling {
   const controls = createStore(() => INITIAL_STATE);
 
-  function reachStore(): FakeBillingState {
+  function getStateOrThrow(): FakeBillingState {
     const state = controls.getState();
     if (!state.isStoreReachable) throw new Error('isStoreReachable is false');
     return state;
@@ -88,7 +88,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   }
 
   async function getEntitlement(): Promise<StoreEntitlement> {
-    return toEntitlement(reachStore().purchase, clock.now());
+    return toEntitlement(getStateOrThrow().purchase, clock.now());
   }
 
   return {
@@ -96,11 +96,11 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     grantPlan,
     getEntitlement,
     managementUrl: MANAGEMENT_URLS.app_store,
-    getPlans: async () => reachStore().plans,
-    isTrialEligible: async () => reachStore().isTrialEligible,
+    getPlans: async () => getStateOrThrow().plans,
+    isTrialEligible: async () => getStateOrThrow().isTrialEligible,
 
     async purchase(plan) {
-      const status = reachStore().purchaseOutcome;
+      const status = getStateOrThrow().purchaseOutcome;
       if (status === 'pending') controls.setState({ pendingPlan: plan });
       if (status !== 'purchased') return { status };
       completePurchase(plan);
@@ -108,7 +108,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
 
     async restore() {
-      const { restorablePlan } = reachStore();
+      const { restorablePlan } = getStateOrThrow();
       if (restorablePlan) grantPlan(restorablePlan);
       return getEntitlement();
     },

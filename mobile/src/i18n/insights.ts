@@ -9,9 +9,9 @@ const topicNames: Record<InsightTopic, string> = {
 };
 
 const topicDescriptions: Record<InsightTopic, string> = {
-  after_dose: 'What people often notice at this point after a dose, and what may help.',
+  after_dose: 'What people often notice after a dose, and what may help.',
   food: 'Meals and drinks that tend to sit well, given how you’ve been feeling.',
-  side_effects: 'Ways to ease what you logged, and when to call your provider.',
+  side_effects: 'Ways to ease side effects, and when to call your provider.',
 };
 
 export const insightsText = {
@@ -51,7 +51,7 @@ export const insightsText = {
     title: 'Send this for an insight?',
     purpose: 'Pennant’s server passes this summary to an AI model and keeps no copy of it.',
     token:
-      'A random device token, tied to your subscription, counts your requests. Your name, notes, dates, photos and any names you typed are never sent.',
+      'Your store receipt confirms your plan, and a random device token, tied to your subscription, counts your requests. Your name, notes, dates, photos and any names you typed are never sent.',
     agree: 'Agree and send',
     decline: 'Not now',
     withdrawn: 'We’ll ask before sending anything',
@@ -86,6 +86,8 @@ export const insightsText = {
     title: 'Sources',
     message:
       'The AI is given facts from your medication’s US label and general advice from these sources. It can still be wrong.',
+    messageWithoutLabel:
+      'No label applies to this answer, so the AI is given only general advice from these sources and a list of warning signs. It can still be wrong.',
     label: (medicationName: string) => `${medicationName} label`,
     references: [
       {

@@ -33,7 +33,7 @@ export const plusText = {
     activeUntil: (date: string) => `Renews or ends on ${date}`,
     trialUntil: (date: string) => `Trial ends on ${date}`,
     unconfirmed: (date: string) =>
-      `The store can’t be reached right now. Plus stays on through ${date}.`,
+      `The store can’t be reached right now. Plus stays on until ${date}.`,
     manage: 'Manage or cancel',
     restore: 'Restore purchase',
     linkFailed: 'Couldn’t open the store. You can manage Plus in your phone’s store app.',
@@ -41,7 +41,7 @@ export const plusText = {
 };
 
 export const paywallText = {
-  tagline: 'Logging shots is always free.',
+  tagline: 'Logging is always free.',
   restore: 'Restore',
   plans: 'Plans',
   terms: 'Terms',

@@ -22,7 +22,7 @@ function SourcesSheet({ summary, onClose }: { summary: InsightSummary; onClose: 
   const labelSource = summary.medication ? resolveLabel(summary.medication, null)?.source : null;
   return (
     <Sheet title={text.title} onClose={onClose}>
-      <AppText>{text.message}</AppText>
+      <AppText>{labelSource ? text.message : text.messageWithoutLabel}</AppText>
       <ListCard>
         {labelSource && (
           <LinkRow

@@ -3,12 +3,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { toLocalTime } from '@/core/dates';
 import { Banner } from '@/design/Banner';
-import { useRestoreAction } from '@/features/plus/useRestoreAction';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { insightsText } from '@/i18n/insights';
 import { redFlagText } from '@/i18n/redFlags';
 
 import type { InsightFailure } from './fetchInsight';
+import { useRestoreAction } from './useRestoreAction';
 
 export function FailureBanner({ failure }: { failure: InsightFailure }) {
   const { formatClockTime } = useFormatter();

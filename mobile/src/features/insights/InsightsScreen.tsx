@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useRef, useState } from 'react';
@@ -13,6 +12,7 @@ import { Screen } from '@/design/Screen';
 import { screenContentStyle } from '@/design/ScreenFrame';
 import { spacing } from '@/design/tokens';
 import { Footnote } from '@/features/library/Footnote';
+import { useExclusiveMutation } from '@/features/plus/useExclusiveMutation';
 import { useAppContext, useSetting, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { UrgentBanner } from '@/features/sideEffects/UrgentBanner';
@@ -46,10 +46,10 @@ export function InsightsScreen() {
     recordKinds: ['profile', 'shots', 'sideEffects', 'insights'],
     load: (db) => loadInsights(db, today),
   });
-  const request = useMutation({
-    mutationFn: (variables: { topic: InsightTopic; summary: InsightSummary }) =>
+  const request = useExclusiveMutation(
+    (variables: { topic: InsightTopic; summary: InsightSummary }) =>
       requestInsight(context, variables.topic, variables.summary),
-  });
+  );
 
   const insights = query.data;
   const isRequestedTopic = request.variables?.topic === topic;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
 
-import { buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
+import { buildMedication, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { flushUpdates, restartApp, type TestApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
 import type { TestOptions } from '@dev/testing/testContext';
@@ -24,16 +24,23 @@ function listInsightBodies(app: TestApp): unknown[] {
 }
 
 describe('consent', () => {
-  it('shows what is sent, and sends nothing when declined', async () => {
-    const app = await renderSubscriberApp('/insights', {
+  it('shows what is sent', async () => {
+    await renderSubscriberApp('/insights', {
       shots: [buildShot('2027-01-07')],
       sideEffects: [buildSideEffect('2027-01-10')],
     });
 
     await press('Get insight');
+
     expect(screen.getByText('2.5 mg, 4 days ago')).toBeOnTheScreen();
     expect(screen.getByText('Nausea, 2 of 5, yesterday')).toBeOnTheScreen();
     expect(screen.getByText(/random device token, tied to your subscription/)).toBeOnTheScreen();
+  });
+
+  it('sends nothing when declined', async () => {
+    const app = await renderSubscriberApp('/insights');
+
+    await press('Get insight');
     await press('Not now');
 
     expect(app.server.requests).toEqual([]);
@@ -94,6 +101,18 @@ describe('the request', () => {
     });
   });
 
+  it('is sent once for a double tap', async () => {
+    const app = await requestFirstInsight();
+    app.server.requests = [];
+
+    const button = await screen.findByRole('button', { name: 'Ask again' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(listInsightBodies(app)).toHaveLength(1);
+  });
+
   it('is answered before any shot is logged', async () => {
     const app = await requestFirstInsight();
 
@@ -124,6 +143,15 @@ describe('an answer', () => {
 
     expect(texts[0]).toHaveTextContent(/emergency/i);
     expect(texts.at(-1)).toHaveTextContent(ANSWER);
+  });
+
+  it('claims no label as a source for a compounded medication', async () => {
+    const medication = buildMedication('compounded_tirzepatide');
+    await requestFirstInsight({ profile: buildProfile({ medication }) });
+
+    await press('Sources');
+
+    expect(screen.getByText(/general advice from these sources/)).not.toHaveTextContent(/US label/);
   });
 
   it('has inert links and no images', async () => {

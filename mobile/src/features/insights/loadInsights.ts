@@ -9,8 +9,8 @@ import {
 import type { Db } from '@/db/database';
 import { findNewestInsightLog } from '@/db/insightLogRepository';
 import { findProfile } from '@/db/profileRepository';
-import { findNewestShot } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
+import { loadSchedule } from '@/features/schedule/loadSchedule';
 
 export interface Insights {
   /** What a request would send now. */
@@ -24,7 +24,7 @@ export async function loadInsights(db: Db, today: IsoDate): Promise<Insights> {
   const range = { ...getTrailingRange(today, SUMMARY_DAY_COUNT), to: addDays(today, 1) };
   const summary = buildInsightSummary({
     medication: (await findProfile(db))?.medication ?? null,
-    newestShot: await findNewestShot(db),
+    lastShot: (await loadSchedule(db))?.lastShot ?? null,
     sideEffects: await listSideEffects(db, range),
     today,
   });

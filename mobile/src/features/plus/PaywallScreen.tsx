@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { PaidPlan } from '@/core/entitlement';
 import { AppText, Caption } from '@/design/AppText';
@@ -31,6 +31,10 @@ import {
   type PurchaseNotice,
 } from './purchaseOperations';
 import { useEntitlement } from './useEntitlement';
+import { useExclusiveMutation } from './useExclusiveMutation';
+
+/** Above this text scale the footer scrolls, because pinned it would cover the plans and Close. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.4;
 
 /** Leaves the paywall once Plus is active: after a purchase, a restore or a late approval. */
 function useContinueWhenActive(): void {
@@ -84,18 +88,14 @@ export function PaywallScreen() {
     queryKey: ['planOffers'],
     queryFn: () => loadOffers(context.billing),
   });
-  const transaction = useMutation({
-    mutationFn: (request: PaidPlan | 'restore') =>
-      request === 'restore' ? restorePurchase(context) : purchasePlan(context, request),
-  });
+  const transaction = useExclusiveMutation((request: PaidPlan | 'restore') =>
+    request === 'restore' ? restorePurchase(context) : purchasePlan(context, request),
+  );
+  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
   useContinueWhenActive();
 
   const offers = offersQuery.data ?? [];
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
-
-  function startTransaction(request: PaidPlan | 'restore'): void {
-    if (!transaction.isPending) transaction.mutate(request);
-  }
 
   const footer = (
     <>
@@ -105,7 +105,7 @@ export function PaywallScreen() {
           <Button
             label={selectedOffer.trialDays ? paywallText.startTrial : paywallText.subscribe}
             isBusy={transaction.isPending}
-            onPress={() => startTransaction(selectedOffer.plan)}
+            onPress={() => transaction.mutate(selectedOffer.plan)}
           />
           <Caption align="center">{describeRenewal(selectedOffer)}</Caption>
         </>
@@ -119,8 +119,8 @@ export function PaywallScreen() {
 
   return (
     <HeroScreen
-      header={<PaywallHeader onRestore={() => startTransaction('restore')} />}
-      footer={footer}
+      header={<PaywallHeader onRestore={() => transaction.mutate('restore')} />}
+      footer={isFooterPinned && footer}
     >
       <BenefitsCard />
       {selectedOffer ? (
@@ -142,6 +142,7 @@ export function PaywallScreen() {
           action={{ label: commonText.retry, onPress: () => void offersQuery.refetch() }}
         />
       )}
+      {!isFooterPinned && footer}
     </HeroScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useStore } from 'zustand';
 
@@ -14,7 +13,6 @@ import type { Formatter } from '@/i18n/formatter';
 import { plusText } from '@/i18n/plus';
 
 import type { EntitlementState } from './entitlementStore';
-import { useRestoreAction } from './useRestoreAction';
 
 const text = plusText.subscription;
 
@@ -30,11 +28,11 @@ function describeTerm(
   return entitlement.plan === 'trial' ? text.trialUntil(expiryDate) : text.activeUntil(expiryDate);
 }
 
-/** Offers the store's page in every state, since a lapsed plan can still be retrying a payment. */
+/** Keeps the store's page after a plan ends, since the store can still be retrying a payment. */
 export function SubscriptionCard() {
   const context = useAppContext();
   const state = useStore(context.entitlementStore);
-  const restoreAction = useRestoreAction();
+  const hasHadPlan = state.status === 'active' || state.entitlement.expires_at !== null;
 
   function openManagementPage(): void {
     const { systemLinks, billing } = context;
@@ -58,13 +56,12 @@ export function SubscriptionCard() {
           onPress={() => router.navigate('/paywall')}
         />
       )}
-      <ListRow icon={CreditCard} accent="slate" title={text.manage} onPress={openManagementPage} />
-      {state.status !== 'active' && (
+      {hasHadPlan && (
         <ListRow
-          icon={RotateCcw}
+          icon={CreditCard}
           accent="slate"
-          title={restoreAction.label}
-          onPress={restoreAction.onPress}
+          title={text.manage}
+          onPress={openManagementPage}
         />
       )}
     </ListCard>

@@ -74,7 +74,9 @@ export function createEntitlementStore({
 
     async applyStoreAnswer({ active, plan, expires_at }) {
       latestRevision += 1;
-      const entitlement = { active, plan, expires_at };
+      // An ended plan keeps its last known expiry, which distinguishes it from never having had one.
+      const lastExpiry = active ? null : get().entitlement.expires_at;
+      const entitlement = { active, plan, expires_at: expires_at ?? lastExpiry };
       set({ entitlement, status: active ? 'active' : 'inactive', isStoreUnreachable: false });
       const cache: CachedEntitlement = { ...entitlement, checked_at: clock.now().toISOString() };
       // Access does not depend on this write, and the next refresh repeats it.

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeBillingState } from '@dev/fakeBilling';
-import { renderApp } from '@dev/testing/renderApp';
+import { buildMedication, buildProfile } from '@dev/testing/records';
+import { flushUpdates, renderApp, restartApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
 import { press, setAppState } from '@dev/testing/userActions';
 
@@ -43,6 +44,26 @@ describe('the paywall', () => {
     await press('Subscribe');
 
     expect(app.entitlementStore.getState().entitlement.plan).toBe('monthly');
+  });
+
+  it('starts one purchase for a double tap', async () => {
+    const app = await openPaywall();
+    const purchaseSpy = jest.spyOn(app.billing, 'purchase');
+
+    const button = screen.getByRole('button', { name: 'Start free trial' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not mention shots to a pill user', async () => {
+    const profile = buildProfile({ medication: buildMedication('rybelsus'), doseMg: 7 });
+    await renderApp({ url: '/paywall', profile });
+
+    expect(screen.getByText(/always free/)).toBeOnTheScreen();
+    expect(screen.queryByText(/shot/i)).toBeNull();
   });
 
   it('is replaced by the screen that was asked for', async () => {
@@ -134,6 +155,33 @@ describe('Settings', () => {
 
     expect(screen.getByText('Yearly')).toBeOnTheScreen();
     expect(screen.getByText('Renews or ends on Jan 11, 2028')).toBeOnTheScreen();
+  });
+
+  it('offers nothing to cancel to a user who never subscribed', async () => {
+    await renderApp({ url: '/settings' });
+
+    expect(screen.getByText(/on the free plan/)).toBeOnTheScreen();
+    expect(screen.queryByText('Manage or cancel')).toBeNull();
+  });
+
+  it('keeps the management link after a plan ends and the app restarts', async () => {
+    const app = await renderSubscriberApp('/settings');
+    app.billing.expireEntitlement();
+    await setAppState('active');
+
+    await restartApp(app, '/settings');
+
+    expect(screen.getByText(/on the free plan/)).toBeOnTheScreen();
+    expect(screen.getByText('Manage or cancel')).toBeOnTheScreen();
+  });
+
+  it('shows the end of the grace period while the store is unreachable', async () => {
+    const app = await renderSubscriberApp('/settings');
+
+    app.billing.controls.setState({ isStoreReachable: false });
+    await setAppState('active');
+
+    expect(screen.getByText(/Plus stays on until Jan 14, 2028/)).toBeOnTheScreen();
   });
 
   it('links to the store’s management page', async () => {
