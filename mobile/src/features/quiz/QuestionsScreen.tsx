@@ -25,10 +25,10 @@ import { saveQuizResult } from './saveQuizResult';
 
 type Condition = QuizOption<'conditions'>;
 type SingleChoiceQuestion = Exclude<QuizQuestion, 'conditions'>;
-type DraftAnswers = Partial<Record<SingleChoiceQuestion, string>> & { conditions: Condition[] };
+type DraftAnswers = Partial<Record<SingleChoiceQuestion, string>> & { conditions?: Condition[] };
 
 const QUESTIONS = Object.keys(QUIZ_OPTIONS) as QuizQuestion[];
-const EMPTY_ANSWERS: DraftAnswers = { conditions: [] };
+const EMPTY_ANSWERS: DraftAnswers = {};
 
 interface OptionsProps {
   answers: DraftAnswers;
@@ -57,7 +57,9 @@ function SingleChoiceOptions({
   );
 }
 
-function ConditionOptions({ answers: { conditions }, onChange }: OptionsProps) {
+function ConditionOptions({ answers, onChange }: OptionsProps) {
+  const conditions = answers.conditions ?? [];
+
   function toggleCondition(condition: Condition): void {
     const others = conditions.filter((other) => other !== condition);
     onChange({ conditions: conditions.includes(condition) ? others : [...others, condition] });
@@ -77,7 +79,7 @@ function ConditionOptions({ answers: { conditions }, onChange }: OptionsProps) {
       ))}
       <OptionCard
         role="checkbox"
-        isSelected={conditions.length === 0}
+        isSelected={answers.conditions?.length === 0}
         onPress={() => onChange({ conditions: [] })}
       >
         <AppText variant="bodyStrong">{quizText.noneOfThese}</AppText>

@@ -13,12 +13,16 @@ async function startQuiz() {
   return app;
 }
 
-/** Answers as someone with sleep apnea who wants a weekly shot for weight. */
-async function answerQuestions(thyroidAnswer = 'No'): Promise<void> {
+async function answerPreferenceQuestions(): Promise<void> {
   for (const answer of ['Losing weight', 'I’d prefer a shot', 'Once a week', 'It’s usually fine']) {
     await press(answer, 'radio');
     await press('Next');
   }
+}
+
+/** Answers as someone with sleep apnea who wants a weekly shot for weight. */
+async function answerQuestions(thyroidAnswer = 'No'): Promise<void> {
+  await answerPreferenceQuestions();
   await press('Obstructive sleep apnea', 'checkbox');
   for (const answer of [thyroidAnswer, 'No', 'No']) {
     await press('Next');
@@ -37,6 +41,15 @@ it('needs an answer before the next question', async () => {
   await startQuiz();
 
   expect(screen.getByText('Question 1 of 8')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('does not preselect “None of these”', async () => {
+  await startQuiz();
+
+  await answerPreferenceQuestions();
+
+  expect(screen.getByRole('checkbox', { name: 'None of these' })).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
@@ -59,15 +72,25 @@ it('asks before discarding answers', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('ranks all seven with reasons, and ends with the provider note', async () => {
+it('ranks all seven medications', async () => {
   await completeQuiz();
 
   const names = screen.getAllByText(MEDICATION_NAMES).map(({ props }) => String(props.children));
   expect(names.join()).toBe('Zepbound,Wegovy,Saxenda,Mounjaro,Ozempic,Trulicity,Rybelsus');
+});
+
+it('gives the reasons for each match', async () => {
+  await completeQuiz();
+
   expect(screen.getByRole('button', { name: /Zepbound/ })).toHaveTextContent(
     /approved for sleep apnea/,
   );
   expect(screen.getAllByText('Not approved for weight management')).toHaveLength(4);
+});
+
+it('shows only the provider note without a contraindication', async () => {
+  await completeQuiz();
+
   expect(screen.getByText(/Discuss your result with your provider/)).toBeOnTheScreen();
   expect(screen.queryByText('Talk to your provider first')).toBeNull();
 });
