@@ -20,19 +20,23 @@ export const privacyDocument: LegalDocument = {
     },
     {
       heading: 'What an insight sends',
-      body: 'After you agree, each request carries the topic, your medication, your last dose, the days since then, and the kind, severity and age in days of your side effects from the last 14 days. Names you typed are sent as “other”. Notes, dates, weights and photos are never sent. The server passes the summary to its own language model and stores neither the request nor the answer.',
+      body: 'After you agree, each request carries a random device token, the topic, your medication, your last dose, the days since then, and the kind, severity and age in days of your side effects from the last 14 days. Names you typed are sent as “other”. Notes, dates, weights and photos are never sent. The server passes the summary to its own language model and stores neither the request nor the answer.',
+    },
+    {
+      heading: 'The purchase check',
+      body: 'Before your first insight and after a renewal, Pennant sends your store receipt to its server. The server checks an App Store receipt itself, and asks Google about a Google Play one. It doesn’t keep the receipt.',
     },
     {
       heading: 'What the server keeps',
-      body: 'A random device number, the day your subscription ends, a one-way hash of the purchase number and a count of each day’s requests. It checks your store receipt to confirm the subscription. It doesn’t store or log your network address.',
+      body: 'For this phone: a random number, kept for up to 180 days and linked to your subscription. For your subscription: a one-way hash of the purchase number, when it ends and when the store last confirmed it, kept for about a year after it ends. For both: the last day with an insight request, and how many there were. Your network address is held in memory for up to an hour to limit abuse, and is never saved or logged.',
     },
     {
       heading: 'Library updates',
-      body: 'The library refreshes the warnings of every medication together and without your device number, so the request doesn’t reveal what you take.',
+      body: 'The library refreshes the warnings of every medication together and without your device token, so the request doesn’t reveal what you take.',
     },
     {
       heading: 'Deleting your data',
-      body: '“Delete all data” in Settings erases your records, photos, settings and reminders, and asks the server to forget this device. A subscription belongs to your store account and continues until you cancel it there.',
+      body: '“Delete all data” in Settings erases your records, photos, settings, reminders and device token. If you’re online, it also asks the server to forget this phone. A subscription belongs to your store account and continues until you cancel it there.',
     },
   ],
 };

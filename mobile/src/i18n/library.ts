@@ -12,9 +12,9 @@ const aimNames: Record<TreatmentAim, string> = {
 };
 
 const conditionNames: Record<QuizOption<'conditions'>, string> = {
-  heart: 'Heart risk',
+  heart: 'Lower heart risk',
   sleep_apnea: 'Sleep apnea',
-  kidney: 'Kidney disease',
+  kidney: 'Kidney protection',
   liver: 'MASH liver disease',
 };
 
@@ -23,7 +23,7 @@ const formNames: Record<MedicationForm, string> = { injection: 'Shot', oral: 'Pi
 const instructions: Record<MedicationForm, string> = {
   injection:
     'It goes under the skin of the abdomen, thigh or upper arm, at any time of day, with or without food. Use a different site each time.',
-  oral: 'It is swallowed whole in the morning, on an empty stomach, with no more than 4 oz of plain water. Wait at least 30 minutes before food, drink or other pills.',
+  oral: 'It is swallowed whole in the morning, on an empty stomach, with no more than 4 oz (118\u00a0ml) of plain water. Wait at least 30 minutes before food, drink or other pills.',
 };
 
 export const libraryText = {
@@ -38,7 +38,7 @@ export const libraryText = {
   boxedWarning: 'It carries a boxed warning about thyroid tumors, and some people must not use it.',
   readWarnings: 'Read the warnings',
   yours: 'Yours',
-  armHelp: 'Another person should give shots in the back of the arm.',
+  armHelp: 'A shot in the arm goes in the back of it, and another person should give it.',
   frequency: (frequencyDays: number) => (frequencyDays === 1 ? 'Once a day' : 'Once a week'),
   regimen: ({ frequencyDays, form }: CatalogMedication) =>
     `${frequencyDays === 1 ? 'Daily' : 'Weekly'} ${doseNouns[form]}`,
@@ -54,7 +54,7 @@ export const libraryText = {
     regimen: 'Taken as',
     maker: 'Made by',
     aim: 'Approved for',
-    conditions: 'Also approved for',
+    conditions: 'Other approved uses, for some people',
     doseRange: 'Dose range',
     stepLength: 'Shortest time at each dose',
     weightLoss: 'Average weight loss in a trial',

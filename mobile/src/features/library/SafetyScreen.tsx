@@ -24,7 +24,7 @@ function MedicationWarnings({ medication }: { medication: MedicationChoice }) {
           <>
             <SectionHeader title={name} />
             <LabelWarnings label={label} />
-            <Footnote text={safetyText.note} />
+            {label.source && <Footnote text={safetyText.note} />}
           </>
         ) : (
           <EmptyState
