@@ -26,4 +26,10 @@ test('a new user onboards, logs a shot, restarts and has a reminder', async ({ p
     .poll(() => page.evaluate(() => pennantServices.notifier.scheduled[0]?.date.toISOString()))
     .toBe('2027-01-18T14:00:00.000Z');
   await expectAccessible(page);
+
+  await clickButton(page, /Next shot/);
+  await expectAccessible(page);
+  await clickButton(page, /^Shot history/);
+  await expect(page.getByRole('button', { name: /Abdomen, left/ })).toBeVisible();
+  await expectAccessible(page);
 });

@@ -25,6 +25,18 @@ const TODAY_STATES: Record<string, LaunchOptions> = {
   due: { history: buildHistory('ozempic', 0.25, ['2027-01-04']), notificationPermission: 'denied' },
   taken: { history: buildHistory('rybelsus', 7, ['2027-01-11'], 1) },
   overdue: { history: buildHistory('zepbound', 7.5, ['2027-01-02']) },
+  switched: {
+    history: {
+      ...buildHistory('zepbound', 2.5, []),
+      shots: [buildShot('2027-01-07', { medicationId: 'wegovy' })],
+    },
+  },
+  'minimum-gap': {
+    history: {
+      profile: buildProfile({ scheduleMode: 'weekdays', scheduleWeekdays: [1] }),
+      shots: [buildShot('2027-01-08', { time: '22:00' })],
+    },
+  },
   'long-gap': { history: buildHistory('wegovy', 1.7, ['2026-12-24']) },
 };
 

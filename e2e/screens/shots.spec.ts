@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 
+import { buildProfile, buildShot } from '@dev/testing/records';
+
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
@@ -29,4 +31,15 @@ test('the shot history', async ({ page }) => {
 test('an empty shot history', async ({ page }) => {
   await openApp(page, '/shots', { history: 'newUser', now: FIXED_NOW });
   await captureScreen(page, 'shot-history-empty');
+});
+
+test('the shot form after a pause', async ({ page }) => {
+  const history = { profile: buildProfile(), shots: [buildShot('2026-12-07')] };
+  await openApp(page, '/log/shot', { history, now: FIXED_NOW });
+  await captureScreen(page, 'shot-form-pause');
+});
+
+test('a shot history that fails to load', async ({ page }) => {
+  await openApp(page, '/shots', { history: 'newUser', failingSql: 'from "shots"' });
+  await captureScreen(page, 'shot-history-error');
 });

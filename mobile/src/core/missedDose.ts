@@ -1,6 +1,7 @@
 import { findCatalogMedication } from './catalog/catalog';
 import { countDaysBetween, DAYS_PER_WEEK, type IsoDate } from './dates';
-import type { Recurrence, Schedule } from './schedule';
+import { matchesFrequency } from './recurrence';
+import type { Schedule } from './schedule';
 
 /**
  * The delay, in days, at which each weekly label's late-dose window closes. On that date the
@@ -31,16 +32,15 @@ function isWeeklyLabelId(medicationId: string): medicationId is WeeklyLabelId {
   return medicationId in LATE_LIMIT_DAYS;
 }
 
-export function matchesFrequency(recurrence: Recurrence, frequencyDays: number): boolean {
-  return recurrence.basis === 'weekdays'
-    ? new Set(recurrence.weekdays).size * frequencyDays === DAYS_PER_WEEK
-    : recurrence.intervalDays === frequencyDays;
-}
-
 function getLongGapGuidance(medicationId: string, gapDays: number): MissedDoseGuidance | null {
   if (medicationId === 'wegovy' && gapDays > 2 * DAYS_PER_WEEK) return { kind: 'wegovy_long_gap' };
   if (medicationId !== 'saxenda' || gapDays < SAXENDA_MAX_GAP_DAYS) return null;
   return { kind: gapDays > SAXENDA_MAX_GAP_DAYS ? 'saxenda_long_gap' : 'saxenda_at_gap_limit' };
+}
+
+/** Whether `guidance` is a label's rule to call the provider before the next dose. */
+export function isRestartGuidance(guidance: MissedDoseGuidance | null): boolean {
+  return guidance?.kind === 'wegovy_long_gap' || guidance?.kind === 'saxenda_long_gap';
 }
 
 function getWeeklyGuidance(

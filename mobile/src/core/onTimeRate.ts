@@ -1,4 +1,5 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK, type IsoDate } from './dates';
+import { addDays, countDaysBetween, type IsoDate } from './dates';
+import { advancePosition, createPosition } from './recurrence';
 import { listDueDates, type Schedule } from './schedule';
 import { getShortestWeekdayGap } from './weekdaySchedule';
 
@@ -21,11 +22,6 @@ function getToleranceDays({ recurrence }: Schedule): number {
   return intervalDays < MIN_INTERVAL_DAYS_FOR_TOLERANCE ? 0 : 1;
 }
 
-/** Returns the dates due after `position.nextDate` through `lastDate`. */
-function listFollowingDueDates(position: Schedule, lastDate: IsoDate): IsoDate[] {
-  return listDueDates(position, { from: addDays(position.nextDate, 1), to: lastDate });
-}
-
 /**
  * Judges each of `doseDates`, which ascend, against the date that `schedule`'s recurrence gives
  * after the preceding dose. Returns null with fewer than two dates.
@@ -34,18 +30,20 @@ export function computeOnTimeRate(
   schedule: Schedule,
   doseDates: readonly IsoDate[],
 ): OnTimeRate | null {
+  const [firstDate, ...laterDates] = doseDates;
+  if (firstDate === undefined || laterDates.length === 0) return null;
+
   const rate = { onTimeCount: 0, dueCount: 0, toleranceDays: getToleranceDays(schedule) };
-  for (const [index, doseDate] of doseDates.entries()) {
-    const precedingDate = doseDates[index - 1];
-    if (precedingDate === undefined) continue;
-    const previousDate = doseDates[index - 2] ?? addDays(precedingDate, -DAYS_PER_WEEK);
-    const dueDates = listFollowingDueDates(
-      { ...schedule, previousDate, nextDate: precedingDate },
-      addDays(doseDate, rate.toleranceDays),
+  let position = createPosition(schedule.recurrence, firstDate);
+  for (const doseDate of laterDates) {
+    const dueDates = listDueDates(
+      { ...schedule, ...position },
+      { from: position.nextDate, to: addDays(doseDate, rate.toleranceDays) },
     );
     const dueDate = dueDates.at(-1);
     rate.dueCount += Math.max(1, dueDates.length);
     if (dueDate && countDaysBetween(dueDate, doseDate) <= rate.toleranceDays) rate.onTimeCount += 1;
+    position = advancePosition(schedule.recurrence, position, doseDate);
   }
-  return rate.dueCount === 0 ? null : rate;
+  return rate;
 }

@@ -61,6 +61,18 @@ describe.each(TIME_ZONES)('fixed weekdays in %s', (timeZone) => {
     expect(buildSchedule(['2027-01-04', '2027-01-08'], MONDAYS).nextDate).toBe('2027-01-18');
   });
 
+  it('treat each of two early shots in a row as the upcoming one', () => {
+    const schedule = buildSchedule(['2027-01-04', '2027-01-08', '2027-01-15'], MONDAYS);
+
+    expect(schedule.nextDate).toBe('2027-01-25');
+  });
+
+  it('treat an early shot after a skip as the upcoming one', () => {
+    const options = { ...MONDAYS, skippedDates: ['2027-01-11'] };
+
+    expect(buildSchedule(['2027-01-04', '2027-01-15'], options).nextDate).toBe('2027-01-25');
+  });
+
   it('never predict the day after a weekly shot without a label', () => {
     const options = { ...MONDAYS, medicationId: 'compounded_semaglutide' };
     expect(buildSchedule(['2027-01-10'], options).nextDate).toBe('2027-01-18');
@@ -78,12 +90,37 @@ describe('a moved dose', () => {
     ]);
   });
 
-  it.each(['2027-01-08', '2027-01-13'])('to %s keeps the later fixed weekdays', (date) => {
+  it.each(['2027-01-07', '2027-01-08', '2027-01-13'])(
+    'to %s keeps the later fixed weekdays',
+    (date) => {
+      const schedule = buildSchedule(['2027-01-04'], {
+        ...MONDAYS,
+        movedDose: { ...movedDose, date },
+      });
+      expect(listDueDates(schedule, JANUARY)).toEqual([date, '2027-01-18', '2027-01-25']);
+    },
+  );
+
+  it('replaces its fixed weekday once it is taken', () => {
+    const options = { ...MONDAYS, movedDose: { ...movedDose, date: '2027-01-07' } };
+
+    expect(buildSchedule(['2027-01-04', '2027-01-07'], options).nextDate).toBe('2027-01-18');
+  });
+
+  it('replaces the fixed weekday that follows a skip', () => {
     const schedule = buildSchedule(['2027-01-04'], {
       ...MONDAYS,
-      movedDose: { ...movedDose, date },
+      skippedDates: ['2027-01-11'],
+      movedDose: { ...movedDose, date: '2027-01-15' },
     });
-    expect(listDueDates(schedule, JANUARY)).toEqual([date, '2027-01-18', '2027-01-25']);
+
+    expect(listDueDates(schedule, JANUARY)).toEqual(['2027-01-15', '2027-01-25']);
+  });
+
+  it('can be skipped', () => {
+    const schedule = buildSchedule(['2027-01-04'], { movedDose, skippedDates: ['2027-01-13'] });
+
+    expect(schedule).toMatchObject({ nextDate: '2027-01-20', isMoved: false });
   });
 
   it('ends with the next shot', () => {

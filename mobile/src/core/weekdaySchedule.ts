@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekday, type IsoDate } from './dates';
+import { addDays, DAYS_PER_WEEK, getWeekday, type IsoDate } from './dates';
 
 const LONGEST_LABEL_MINIMUM_GAP_DAYS = 3;
 
@@ -27,27 +27,15 @@ export function createWeekdayRule(
   return { weekdays, minimumGapDays: Math.min(labelMinimumGapDays ?? fallbackDays, shortestGap) };
 }
 
-function findWeekdayAfter({ weekdays, minimumGapDays }: WeekdayRule, doseDate: IsoDate): IsoDate {
+/** Returns the first scheduled date at least `minimumGapDays` after `doseDate`. */
+export function findWeekdayAfter(
+  { weekdays, minimumGapDays }: WeekdayRule,
+  doseDate: IsoDate,
+): IsoDate {
   const earliestDate = addDays(doseDate, minimumGapDays);
   const earliestWeekday = getWeekday(earliestDate);
   const offsets = weekdays.map(
     (weekday) => (weekday - earliestWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK,
   );
   return addDays(earliestDate, Math.min(...offsets));
-}
-
-/**
- * Returns the scheduled date that follows a dose on `doseDate`. A late dose keeps the usual
- * weekday. An early dose, one nearer to its due date than to `previousDate`, replaces that date.
- */
-export function getNextWeekdayDate(
-  rule: WeekdayRule,
-  doseDate: IsoDate,
-  previousDate: IsoDate | null,
-): IsoDate {
-  if (previousDate === null) return findWeekdayAfter(rule, doseDate);
-  const dueDate = findWeekdayAfter(rule, previousDate);
-  const daysEarly = countDaysBetween(doseDate, dueDate);
-  const isEarly = daysEarly > 0 && daysEarly <= countDaysBetween(previousDate, doseDate);
-  return findWeekdayAfter(rule, isEarly ? dueDate : doseDate);
 }

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, gte, notInArray } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, ne, notInArray } from 'drizzle-orm';
 
 import {
   isSameMedication,
@@ -40,6 +40,26 @@ export async function listMedicationShots(
     if (page.length < limit) break;
   }
   return shots.slice(0, limit);
+}
+
+/** Returns the newest shot of a catalog medication or of `medication`. */
+export async function findNewestTreatmentShot(
+  db: Db,
+  medication: MedicationChoice | null,
+): Promise<Shot | null> {
+  const catalogShots = await db
+    .select()
+    .from(shotTable)
+    .where(ne(shotTable.medicationId, OTHER_MEDICATION_ID))
+    .orderBy(desc(shotTable.takenAt))
+    .limit(1);
+  const customShots = medication?.customName
+    ? await listMedicationShots(db, medication, { limit: 1, order: 'newest_first' })
+    : [];
+  return (
+    [...catalogShots, ...customShots].sort((first, second) => second.takenAt - first.takenAt)[0] ??
+    null
+  );
 }
 
 /** Returns the instant of the newest shot after `shot` of a different catalog medication. */

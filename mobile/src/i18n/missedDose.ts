@@ -96,6 +96,8 @@ function describeGuidance(guidance: MissedDoseGuidance, name: string): GuidanceT
 
 export const missedDoseText = {
   describeGuidance,
+  weekdayNote:
+    'After a late shot, Pennant counts a week from that day. To keep your weekday, choose Fixed weekdays in your schedule.',
   alreadyTaken: 'I forgot to log it',
   skip: 'Mark as skipped',
 };

@@ -3,7 +3,7 @@ export const onboardingText = {
   welcome: {
     title: 'Welcome to Pennant',
     subtitle: 'The calm way to keep track of your GLP-1 treatment.',
-    logTitle: 'Log a shot in two taps',
+    logTitle: 'Log a dose in two taps',
     logMessage: 'Pennant remembers your dose and rotates your sites.',
     remindTitle: 'Get reminded on time',
     remindMessage: 'Your next date follows your real history.',
@@ -28,15 +28,25 @@ export const onboardingText = {
   },
   units: {
     title: 'Units and start weight',
-    subtitle: 'A start weight lets Pennant show how far you’ve come.',
+    subtitle: 'You can change both in Settings.',
+    unitsCard: { title: 'Your units', message: 'For every entry, chart and report.' },
+    weightCard: { title: 'Where you’re starting', message: 'So you can see how far you’ve come.' },
     startWeight: 'Start weight (optional)',
   },
   reminders: {
     title: 'Never miss a dose',
     subtitle: 'Pennant asks to send notifications so that it can tell you when a dose is due.',
+    notStartedSubtitle:
+      'Reminders begin after you log your first dose. Until then, Pennant stays quiet.',
     time: 'Remind me at',
-    discreetTitle: 'Discreet by default',
-    discreetMessage: 'A reminder doesn’t name your medication unless you turn that on.',
+    discreet: {
+      title: 'Discreet by default',
+      message: 'A reminder doesn’t name your medication unless you turn that on.',
+    },
+    followUp: {
+      title: 'A gentle follow-up',
+      message: 'If nothing is logged, Pennant checks in the next day.',
+    },
     allow: 'Turn on reminders',
     skip: 'Not now',
   },

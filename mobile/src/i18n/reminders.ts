@@ -11,6 +11,8 @@ export const remindersText = {
       `One was due yesterday, and no dose has been logged since ${lastDate}. Open Pennant to review.`,
     laterBody: (lastDate: string, day: string) =>
       `No dose has been logged since ${lastDate}. By your schedule, one is due ${day}.`,
+    restartBody: (lastDate: string) =>
+      `No dose has been logged since ${lastDate}. Call your provider before your next dose.`,
     refillTitle: (medicationName: string | null) =>
       medicationName ? `Time to refill ${medicationName}` : 'Time to plan a refill',
     refillBody: (date: string) => `Your supply won’t cover the dose due on ${date}.`,

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { findCatalogMedication } from '../catalog/catalog';
 import { WATER_UNITS, WEIGHT_UNITS } from '../units';
 import { reportAs } from '../validation';
 import {
@@ -26,16 +27,22 @@ export function getMaxLeadHours(intervalDays: number): number {
   return Math.min(MAX_LEAD_HOURS, intervalDays * 24 - 1);
 }
 
+/** Both are null for a user who has not started. */
+const currentMedicationFields = {
+  medication: medicationChoiceSchema.nullable(),
+  doseMg: doseMgSchema.nullable(),
+};
+
 export const profileSchema = z
   .object({
     weightUnit: z.enum(WEIGHT_UNITS),
     waterUnit: z.enum(WATER_UNITS),
     startWeightKg: weightKgSchema.nullable(),
-    /** Null, like `doseMg`, for a user who has not started. */
-    medication: medicationChoiceSchema.nullable(),
-    doseMg: doseMgSchema.nullable(),
+    ...currentMedicationFields,
     /** When the user last set the medication or dose directly. Earlier shots do not override it. */
     medicationSetAt: epochMsSchema.nullable(),
+    /** What the user last set directly, while a shot overrides it. It returns without that shot. */
+    overriddenChoice: z.object(currentMedicationFields).nullable(),
     excludedSites: z.array(z.enum(INJECTION_SITES)),
     intervalDays: createIntegerSchema(1, MAX_INTERVAL_DAYS, 'interval_out_of_range'),
     /** Shots before this date do not contribute to the predicted interval. */
@@ -65,6 +72,7 @@ export const DEFAULT_PROFILE: Profile = {
   medication: null,
   doseMg: null,
   medicationSetAt: null,
+  overriddenChoice: null,
   excludedSites: [],
   intervalDays: 7,
   historyStartDate: null,
@@ -77,6 +85,18 @@ export const DEFAULT_PROFILE: Profile = {
   showsMedicationInReminders: false,
   createdAt: 0,
 };
+
+export function isCurrentMedication(medication: MedicationChoice, profile: Profile): boolean {
+  return profile.medication !== null && isSameMedication(profile.medication, medication);
+}
+
+/** Returns the catalog's frequency or, for a current custom medication, the profile's interval. */
+export function getFrequencyDays(medication: MedicationChoice, profile: Profile): number {
+  const isCustom = findCatalogMedication(medication.medicationId) === undefined;
+  return isCustom && isCurrentMedication(medication, profile)
+    ? profile.intervalDays
+    : getPresetIntervalDays(medication);
+}
 
 /** Sets `intervalDays` and clears a reminder lead that no longer fits inside it. */
 export function applyInterval(profile: Profile, intervalDays: number): Profile {
@@ -92,9 +112,9 @@ export function applyInterval(profile: Profile, intervalDays: number): Profile {
 export function applyMedication(
   profile: Profile,
   medication: MedicationChoice,
-  doseMg: number,
+  doseMg: number | null,
 ): Profile {
-  if (profile.medication && isSameMedication(profile.medication, medication)) {
+  if (isCurrentMedication(medication, profile)) {
     return { ...profile, medication, doseMg };
   }
   return {

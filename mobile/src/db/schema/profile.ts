@@ -14,6 +14,7 @@ export const profileTable = sqliteTable('profile', {
   medication: text({ mode: 'json' }).$type<Profile['medication']>(),
   doseMg: real(),
   medicationSetAt: integer(),
+  overriddenChoice: text({ mode: 'json' }).$type<Profile['overriddenChoice']>(),
   excludedSites: text({ mode: 'json' }).$type<Profile['excludedSites']>().notNull(),
   intervalDays: integer().notNull(),
   historyStartDate: text(),

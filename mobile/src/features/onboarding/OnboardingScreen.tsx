@@ -8,13 +8,17 @@ import { validateStartWeight } from '@/features/profile/startWeight';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 
+import { DoseStep } from './DoseStep';
+import { MedicationStep } from './MedicationStep';
 import {
   createOnboardingValues,
   loadImportedFacts,
   type ImportedFacts,
   type OnboardingValues,
 } from './onboardingValues';
-import { DoseStep, MedicationStep, RemindersStep, UnitsStep, type StepProps } from './steps';
+import { RemindersStep } from './RemindersStep';
+import type { StepProps } from './StepScreen';
+import { UnitsStep } from './UnitsStep';
 import { WelcomeStep } from './WelcomeStep';
 
 interface Step {

@@ -11,10 +11,20 @@ import { useTheme } from '@/design/useTheme';
 import { commonText } from '@/i18n/common';
 import { onboardingText } from '@/i18n/onboarding';
 
-export interface StepPosition {
+import type { OnboardingValues } from './onboardingValues';
+
+interface StepPosition {
   stepNumber: number;
   stepCount: number;
   onBack: () => void;
+}
+
+export interface StepProps {
+  position: StepPosition;
+  values: OnboardingValues;
+  getError: (fieldPath: string) => string | undefined;
+  onChange: (changes: Partial<OnboardingValues>) => void;
+  onNext: () => void;
 }
 
 interface StepScreenProps {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findProfile } from '@/db/profileRepository';
+import { runShotEffects } from '@/features/shots/runShotEffects';
 import { buildMetric, buildShot } from '@dev/testing/records';
 import { renderApp, restartApp } from '@dev/testing/renderApp';
 import type { TestOptions } from '@dev/testing/testContext';
@@ -113,4 +114,28 @@ it('prefills the dose and start weight from imported records', async () => {
   await press('Not now');
 
   expect(await app.database.read(findProfile)).toMatchObject({ doseMg: 1.7, startWeightKg: 99.79 });
+});
+
+it('keeps a medication that was chosen over the imported one', async () => {
+  const app = await startOnboarding({
+    shots: [buildShot('2027-01-04', { medicationId: 'wegovy' })],
+  });
+  await chooseRegimen('Zepbound', '2.5 mg');
+  await press('Continue');
+  await press('Not now');
+
+  await act(() => runShotEffects(app));
+
+  expect((await app.database.read(findProfile))?.medication?.medicationId).toBe('zepbound');
+});
+
+it('warns of an interval inside the label’s minimum gap', async () => {
+  await startOnboarding();
+  await press('Zepbound', 'radio');
+
+  for (let pressCount = 0; pressCount < 5; pressCount += 1) {
+    await press('Decrease days between doses');
+  }
+
+  expect(screen.getByText(/at least 3 days between doses/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, toLocalDate, toLocalInstant } from '@/core/dates';
+import { getMissedDoseGuidance, isRestartGuidance } from '@/core/missedDose';
 import { getMedicationName } from '@/core/records/medication';
 import type { Profile } from '@/core/records/profile';
 import { planReminders, REMINDER_HORIZON_DAYS, type PlannedReminder } from '@/core/reminders';
@@ -46,16 +47,19 @@ function buildDoseNotification(
   const subject = [getVisibleName(sources), doseNouns[medication.form]].filter(Boolean).join(' ');
   const day = describeDueDay(reminder, formatter);
 
-  if (kind === 'due' && dueDate === nextDate) {
+  const requiresRestart = isRestartGuidance(getMissedDoseGuidance(sources.schedule, dueDate));
+
+  if (kind === 'due' && dueDate === nextDate && !requiresRestart) {
     const id = createNotificationId('due', dueDate);
     return { id, date, title: text.dueTitle(subject, day), body: text.dueBody };
   }
   const lastDate = formatter.formatDate(lastDoseDate, 'monthDay');
+  const body = kind === 'due' ? text.laterBody(lastDate, day) : text.followUpBody(lastDate);
   return {
     id: createNotificationId(kind === 'due' ? 'later_due' : kind, dueDate),
     date,
     title: text.unloggedTitle(subject),
-    body: kind === 'due' ? text.laterBody(lastDate, day) : text.followUpBody(lastDate),
+    body: requiresRestart ? text.restartBody(lastDate) : body,
   };
 }
 

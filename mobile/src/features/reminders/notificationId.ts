@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/core/dates';
 
-/** Only the first due reminder opens the form; after it, Today explains the missed dose. */
+/** Only a `due` reminder opens the form; for the others, Today explains the missed dose. */
 const ROUTES_BY_KIND = {
   due: '/log/shot',
   follow_up: '/',
@@ -14,8 +14,9 @@ export function createNotificationId(kind: NotificationKind, date: IsoDate): str
   return `${kind}:${date}`;
 }
 
-/** Returns the route that a tap on the notification opens; Today for an unknown `id`. */
-export function getNotificationRoute(id: string) {
-  const entry = Object.entries(ROUTES_BY_KIND).find(([kind]) => id.startsWith(`${kind}:`));
-  return entry?.[1] ?? '/';
+/** Returns the route that a tap opens; Today for an unknown `id` and for a past due date. */
+export function getNotificationRoute(id: string, today: IsoDate) {
+  const [kind, date = ''] = id.split(':');
+  if (kind === 'due' && date < today) return '/';
+  return Object.entries(ROUTES_BY_KIND).find(([candidate]) => candidate === kind)?.[1] ?? '/';
 }

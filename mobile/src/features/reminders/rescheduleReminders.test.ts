@@ -1,5 +1,6 @@
+import { insertSkippedDose } from '@/db/skippedDoseRepository';
 import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
-import { listReminderTimes } from '@dev/testing/schedules';
+import { buildSkippedDose, listReminderTimes } from '@dev/testing/schedules';
 import { createTestContext, type TestOptions } from '@dev/testing/testContext';
 import { setTimeZone } from '@dev/testing/timeZones';
 
@@ -64,8 +65,38 @@ it('says in each later reminder that no dose has been logged', async () => {
 it('routes only the first reminder to the shot form', async () => {
   const { notifier } = await createScheduledContext();
 
-  const routes = notifier.scheduled.map(({ id }) => getNotificationRoute(id));
+  const routes = notifier.scheduled.map(({ id }) => getNotificationRoute(id, '2027-01-14'));
   expect(routes).toEqual(['/log/shot', '/', '/', '/', '/', '/']);
+});
+
+it('routes a due reminder to Today once its date has passed', () => {
+  expect(getNotificationRoute('due:2027-01-14', '2027-01-15')).toBe('/');
+});
+
+describe('once a label’s restart rule applies', () => {
+  it('points to the provider instead of announcing the dose after two skipped ones', async () => {
+    const { notifier } = await createScheduledContext({
+      profile: buildProfile({ medication: buildMedication('wegovy') }),
+      shots: [buildShot('2026-12-24', { medicationId: 'wegovy' })],
+      seed: (db) => insertSkippedDose(db, buildSkippedDose('2027-01-07', 'wegovy')),
+    });
+
+    expect(notifier.scheduled[0]).toMatchObject({
+      id: 'later_due:2027-01-14',
+      body: expect.stringMatching(/Call your provider before your next dose/),
+    });
+  });
+
+  it('points to the provider from the fourth day without Saxenda', async () => {
+    const { notifier } = await createScheduledContext({
+      profile: buildProfile({ medication: buildMedication('saxenda'), intervalDays: 1 }),
+      shots: [buildShot('2027-01-11', { medicationId: 'saxenda' })],
+    });
+
+    const firstIndex = notifier.scheduled.findIndex(({ body }) => body.includes('provider'));
+
+    expect(listReminderTimes(notifier)[firstIndex]).toBe('2027-01-15 09:00');
+  });
 });
 
 it('follows the phone to another time zone', async () => {

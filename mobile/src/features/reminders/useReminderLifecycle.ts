@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { toLocalDate } from '@/core/dates';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useForeground } from '@/features/runtime/useForeground';
 
 import { getNotificationRoute } from './notificationId';
 import { rescheduleReminders } from './rescheduleReminders';
 
-function openNotificationRoute(notificationId: string): void {
-  const route = getNotificationRoute(notificationId);
+function openNotificationRoute(notificationId: string, now: Date): void {
+  const route = getNotificationRoute(notificationId, toLocalDate(now));
   if (route === '/' && router.canDismiss()) router.dismissTo(route);
   else router.navigate(route);
 }
@@ -22,6 +23,6 @@ export function useReminderLifecycle(): void {
   useForeground(() => void rescheduleReminders(context));
   useEffect(() => {
     void rescheduleReminders(context);
-    return context.notifier.subscribeToTaps(openNotificationRoute);
+    return context.notifier.subscribeToTaps((id) => openNotificationRoute(id, context.clock.now()));
   }, [context]);
 }

@@ -15,6 +15,7 @@ import { doseStyles, metricStyles, sideEffectStyle } from '@/design/recordStyles
 import { Screen } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
 import { SegmentedControl } from '@/design/SegmentedControl';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { useAppContext, useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
@@ -31,7 +32,8 @@ const PERIOD_OPTIONS = (['1m', '3m', '6m', '1y', 'all'] as const).map((value) =>
 
 function ReportContents({ report }: { report: Report }) {
   const { formatDate, formatWeightChange } = useFormatter();
-  const { medication, weightUnit } = useProfile();
+  const { weightUnit } = useProfile();
+  const doseForm = useDoseForm();
   const { range, shots, onTimeRate, weights, weightChange, sideEffectCount } = report;
   const { contents } = text;
   const doseSummary = contents.doseSummary(
@@ -52,7 +54,7 @@ function ReportContents({ report }: { report: Report }) {
       />
       <ListCard>
         <ListRow
-          {...doseStyles[medication?.form ?? 'injection']}
+          {...doseStyles[doseForm]}
           title={contents.doses}
           subtitle={shots.length > 0 ? doseSummary : contents.none}
         />

@@ -2,7 +2,7 @@ import { addDays, addMonths, ALL_DATES, type DateRange, type IsoDate } from '@/c
 import { listDoseDates } from '@/core/doseDates';
 import { groupDosePeriods, type DosePeriod } from '@/core/dosePeriods';
 import { computeOnTimeRate, type OnTimeRate } from '@/core/onTimeRate';
-import { getPresetIntervalDays, isSameMedication } from '@/core/records/medication';
+import { isSameMedication } from '@/core/records/medication';
 import type { WeightPoint } from '@/core/records/metric';
 import { MAX_INTERVAL_DAYS } from '@/core/records/profile';
 import type { Shot } from '@/core/records/shot';
@@ -48,14 +48,13 @@ export interface Report {
 }
 
 function computeCurrentOnTimeRate(schedule: Schedule, shots: readonly Shot[]): OnTimeRate | null {
-  const { medication } = schedule;
+  const { medication, isDaily } = schedule;
   const switchIndex = shots
     .map((shot) => shot.customName === null && !isSameMedication(shot, medication))
     .lastIndexOf(true);
   const currentShots = shots
     .slice(switchIndex + 1)
     .filter((shot) => isSameMedication(shot, medication));
-  const isDaily = getPresetIntervalDays(medication) === 1;
   return computeOnTimeRate(schedule, listDoseDates(currentShots, isDaily));
 }
 

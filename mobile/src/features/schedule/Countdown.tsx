@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { countDaysBetween, type IsoDate } from '@/core/dates';
@@ -72,8 +73,14 @@ function getDateStyle(date: IsoDate, today: IsoDate) {
   return isFromEarlierYear ? 'monthDayYear' : 'weekdayMonthDay';
 }
 
+interface CountdownProps {
+  schedule: Schedule;
+  /** Marks the countdown as a link. */
+  hasChevron?: boolean;
+}
+
 /** The ring, the next date, the medication and the basis of the prediction. */
-export function Countdown({ schedule }: { schedule: Schedule }) {
+export function Countdown({ schedule, hasChevron = false }: CountdownProps) {
   const context = useAppContext();
   const theme = useTheme();
   const today = useToday();
@@ -98,7 +105,10 @@ export function Countdown({ schedule }: { schedule: Schedule }) {
       </CountdownRing>
       <Column fill gap="xs">
         <Column>
-          <Caption>{getHeadline(statusProps)}</Caption>
+          <Row justify="space-between" gap="xs">
+            <Caption>{getHeadline(statusProps)}</Caption>
+            {hasChevron && <ChevronRight color={theme.colors.mutedText} size={18} />}
+          </Row>
           <AppText variant="title">
             {status === 'due_today'
               ? commonText.today

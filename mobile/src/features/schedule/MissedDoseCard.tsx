@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Phone from 'lucide-react-native/icons/phone';
 
-import { getMissedDoseGuidance } from '@/core/missedDose';
+import { getMissedDoseGuidance, isRestartGuidance } from '@/core/missedDose';
 import { getMedicationName } from '@/core/records/medication';
 import { AppText, Caption } from '@/design/AppText';
 import { TextButton } from '@/design/Button';
@@ -27,7 +27,10 @@ export function MissedDoseCard() {
 
   const name = getMedicationName(schedule.medication);
   const { title, message, providerNote } = missedDoseText.describeGuidance(guidance, name);
-  const isLongGap = guidance.kind === 'wegovy_long_gap' || guidance.kind === 'saxenda_long_gap';
+  const isLongGap = isRestartGuidance(guidance);
+  const shiftsWeekday =
+    (guidance.kind === 'within_limit' || guidance.kind === 'at_limit') &&
+    schedule.recurrence.basis !== 'weekdays';
   return (
     <Card>
       <Row gap="gap">
@@ -39,6 +42,7 @@ export function MissedDoseCard() {
       <Column gap="sm">
         <AppText>{message}</AppText>
         <Caption>{providerNote}</Caption>
+        {shiftsWeekday && <Caption>{missedDoseText.weekdayNote}</Caption>}
       </Column>
       {schedule.nextDate < today && (
         <Row wrap gap="lg" style={{ rowGap: 0, marginVertical: -spacing.sm }}>

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MedicationForm } from '@/core/catalog/catalog';
+import { getMedicationName } from '@/core/records/medication';
 import type { Schedule } from '@/core/schedule';
+import { findNewestShot } from '@/db/shotRepository';
 import { AppText, Caption } from '@/design/AppText';
 import { Button, TextButton } from '@/design/Button';
 import { Card } from '@/design/Card';
@@ -15,7 +17,9 @@ import { QueryView } from '@/design/QueryView';
 import { doseStyles } from '@/design/recordStyles';
 import { spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useFormatter } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
+import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { doseNouns } from '@/i18n/names';
 import { scheduleText } from '@/i18n/schedule';
 
@@ -101,6 +105,19 @@ function NotStartedCard() {
   );
 }
 
+/** After a switch of medication, the previous one may still be active, so the caption names it. */
+function FirstDoseCaption() {
+  const { formatDate } = useFormatter();
+  const { data: shot } = useRecordQuery({
+    key: ['newestShot'],
+    recordKinds: ['shots'],
+    load: findNewestShot,
+  });
+  if (!shot) return <Caption>{text.firstMessage}</Caption>;
+  const date = formatDate(shot.localDate, 'monthDayYear');
+  return <Caption>{text.switchMessage(getMedicationName(shot), date)}</Caption>;
+}
+
 function FirstDoseCard() {
   const { medication, doseMg } = useProfile();
   if (!medication) return <NotStartedCard />;
@@ -109,7 +126,7 @@ function FirstDoseCard() {
     <Card>
       <Introduction icon={doseStyles[form].icon} title={text.firstTitle(doseNouns[form])}>
         <MedicationLine medication={medication} doseMg={doseMg} />
-        <Caption>{text.firstMessage}</Caption>
+        <FirstDoseCaption />
       </Introduction>
       <LogButtons form={form} />
     </Card>
@@ -120,7 +137,7 @@ function CountdownCard({ schedule }: { schedule: Schedule }) {
   return (
     <Card>
       <Touchable accessibilityHint={text.openHint} onPress={() => router.navigate('/schedule')}>
-        <Countdown schedule={schedule} />
+        <Countdown schedule={schedule} hasChevron />
       </Touchable>
       <LogButtons form={schedule.medication.form} />
     </Card>

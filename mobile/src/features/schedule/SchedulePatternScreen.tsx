@@ -2,13 +2,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 
-import { findCatalogMedication } from '@/core/catalog/catalog';
-import { matchesFrequency } from '@/core/missedDose';
 import { SCHEDULE_MODES } from '@/core/records/profile';
-import type { Recurrence } from '@/core/schedule';
-import { createWeekdayRule, getShortestWeekdayGap } from '@/core/weekdaySchedule';
 import { AppText, Caption } from '@/design/AppText';
-import { Banner } from '@/design/Banner';
 import { Card } from '@/design/Card';
 import { Chip } from '@/design/Chip';
 import { Column, Row } from '@/design/layout';
@@ -20,6 +15,7 @@ import { useTheme } from '@/design/useTheme';
 import { FormScreen } from '@/features/forms/FormScreen';
 import { useForm, type Form } from '@/features/forms/useForm';
 import { IntervalCard } from '@/features/medication/IntervalCard';
+import { LabelNotice } from '@/features/medication/LabelNotice';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { scheduleText } from '@/i18n/schedule';
@@ -94,34 +90,9 @@ function WeekdaysField({ form }: FieldProps) {
   );
 }
 
-/** Says where `pattern` departs from the current medication's label. */
-function LabelNotice({ pattern }: { pattern: SchedulePattern }) {
-  const { scheduleMode, scheduleWeekdays, intervalDays } = pattern;
-  const medication = findCatalogMedication(useProfile().medication?.medicationId ?? '');
-  const usesWeekdays = scheduleMode === 'weekdays';
-  if (!medication?.hasLabel || (usesWeekdays && scheduleWeekdays.length === 0)) return null;
-
-  const { name, frequencyDays, minimumGapDays } = medication;
-  const recurrence: Recurrence = usesWeekdays
-    ? { basis: 'weekdays', ...createWeekdayRule(scheduleWeekdays, minimumGapDays) }
-    : { basis: 'fixed_interval', intervalDays };
-  if (matchesFrequency(recurrence, frequencyDays)) return null;
-
-  const message = text.labelDiffers(name, frequencyDays);
-  const shortestGap = usesWeekdays ? getShortestWeekdayGap(scheduleWeekdays) : intervalDays;
-  if (minimumGapDays === null || shortestGap >= minimumGapDays) return <Banner message={message} />;
-  return (
-    <Banner
-      tone="warning"
-      title={scheduleText.minimumGap(name, minimumGapDays)}
-      message={message}
-    />
-  );
-}
-
 export function SchedulePatternScreen() {
   const context = useAppContext();
-  const { scheduleMode, intervalDays, scheduleWeekdays } = useProfile();
+  const { medication, scheduleMode, intervalDays, scheduleWeekdays } = useProfile();
   const form = useForm<SchedulePattern>({
     initialValues: { scheduleMode, intervalDays, scheduleWeekdays },
     validate: getPatternErrors,
@@ -143,7 +114,13 @@ export function SchedulePatternScreen() {
           onChange={(days) => form.updateValues({ intervalDays: days })}
         />
       )}
-      <LabelNotice pattern={form.values} />
+      <LabelNotice
+        medicationId={medication?.medicationId ?? ''}
+        intervalDays={form.values.intervalDays}
+        weekdays={
+          form.values.scheduleMode === 'weekdays' ? form.values.scheduleWeekdays : undefined
+        }
+      />
     </FormScreen>
   );
 }

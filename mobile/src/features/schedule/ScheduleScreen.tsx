@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -15,10 +16,11 @@ import { updateProfile } from '@/features/profile/updateProfile';
 import { ReminderBanners } from '@/features/reminders/ReminderBanners';
 import { ReminderSettings } from '@/features/reminders/ReminderSettings';
 import { runAction } from '@/features/runtime/actions';
-import { useAppContext } from '@/features/runtime/useAppContext';
+import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { remindersText } from '@/i18n/reminders';
 import { scheduleText } from '@/i18n/schedule';
+import { shotsText } from '@/i18n/shots';
 
 import { Countdown } from './Countdown';
 import { deleteSkippedDose, skipDose } from './skipDose';
@@ -40,7 +42,8 @@ function PatternRow() {
 
 function NextDoseSection({ schedule }: { schedule: Schedule }) {
   const context = useAppContext();
-  const { skippedDose, isMoved } = schedule;
+  const today = useToday();
+  const { medication, lastShot, skippedDose, isMoved } = schedule;
 
   function undoChange(task: () => Promise<void>, message: string): void {
     runAction(context, () => task().then(() => context.showToast({ message })));
@@ -52,6 +55,15 @@ function NextDoseSection({ schedule }: { schedule: Schedule }) {
         <Countdown schedule={schedule} />
       </Card>
       <ListCard>
+        <ListRow
+          icon={List}
+          accent="indigo"
+          title={shotsText.history.title(medication.form)}
+          subtitle={scheduleText.lastDose(
+            context.formatter.formatRelativeDate(lastShot.localDate, today),
+          )}
+          onPress={() => router.navigate('/shots')}
+        />
         <PatternRow />
         <ListRow
           icon={CalendarClock}

@@ -54,20 +54,22 @@ describe('the prediction', () => {
 describe('the countdown', () => {
   it('becomes due on the predicted date', async () => {
     const app = await renderAfterShot('zepbound', '2027-01-07');
-    expect(screen.getByHintText('Opens your schedule')).toHaveTextContent(
+    expect(screen.getByHintText('Opens your schedule and history')).toHaveTextContent(
       /^3daysNext shotThu, Jan 14/,
     );
 
     app.clock.setNow(new Date('2027-01-14T07:00'));
     await setAppState('active');
 
-    expect(screen.getByHintText('Opens your schedule')).toHaveTextContent(/^DueNext shotToday/);
+    expect(screen.getByHintText('Opens your schedule and history')).toHaveTextContent(
+      /^DueNext shotToday/,
+    );
   });
 
   it('keeps an overdue date in the past', async () => {
     await renderAfterShot('zepbound', '2027-01-02');
 
-    expect(screen.getByHintText('Opens your schedule')).toHaveTextContent(
+    expect(screen.getByHintText('Opens your schedule and history')).toHaveTextContent(
       /^2days lateShot was dueSat, Jan 9/,
     );
   });
@@ -77,6 +79,39 @@ describe('the countdown', () => {
 
     expect(screen.getByText('Next pill tomorrow')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Log pill' })).toBeOnTheScreen();
+  });
+
+  it('leads to the shot history', async () => {
+    const app = await renderAfterShot('zepbound', '2027-01-07');
+
+    await press(/Next shot/);
+    await press(/Shot history/);
+
+    expect(app.getPathname()).toBe('/shots');
+  });
+
+  it('states the hour at which the label’s minimum gap ends on the due date', async () => {
+    await renderApp({
+      profile: buildProfile({ scheduleMode: 'weekdays', scheduleWeekdays: [1] }),
+      shots: [buildShot('2027-01-08', { time: '22:00' })],
+    });
+
+    expect(screen.getByText(/minimum gap ends Jan 11, 10:00.PM/)).toBeOnTheScreen();
+  });
+
+  it('says when a pill taken at night counts for the day before', async () => {
+    await renderApp({
+      profile: buildProfile({ medication: buildMedication('rybelsus'), intervalDays: 1 }),
+      shots: [buildShot('2027-01-11', { medicationId: 'rybelsus', time: '03:30' })],
+    });
+
+    expect(screen.getByText(/Your 3:30.AM dose counts for Jan 10/)).toBeOnTheScreen();
+  });
+
+  it('names the last dose of the previous medication after a switch', async () => {
+    await renderApp({ shots: [buildShot('2027-01-10', { medicationId: 'wegovy' })] });
+
+    expect(screen.getByText(/Wegovy on Jan 10, 2027. Ask your provider/)).toBeOnTheScreen();
   });
 
   it.each([
@@ -99,6 +134,12 @@ describe('missed-dose help', () => {
 
     expect(screen.getByText(/The Zepbound label says .* up to 4 days/)).toBeOnTheScreen();
     expect(screen.getByText(/ask your provider/)).toBeOnTheScreen();
+  });
+
+  it('says that a late shot moves the weekday unless the weekdays are fixed', async () => {
+    await renderAfterShot('zepbound', '2027-01-02');
+
+    expect(screen.getByText(/To keep your weekday, choose Fixed weekdays/)).toBeOnTheScreen();
   });
 
   it('quotes no label rule on another schedule', async () => {

@@ -1,7 +1,8 @@
 import { findCatalogMedication } from '@/core/catalog/catalog';
-import { addDays, DAYS_PER_WEEK } from '@/core/dates';
-import { matchesFrequency } from '@/core/missedDose';
+import { addDays, DAY_MS, DAYS_PER_WEEK } from '@/core/dates';
+import { matchesFrequency } from '@/core/recurrence';
 import type { Schedule } from '@/core/schedule';
+import { createTimestamp } from '@/core/timestamp';
 import type { AppContext } from '@/features/runtime/appContext';
 import type { DateStyle } from '@/i18n/dateFormatter';
 import type { Formatter } from '@/i18n/formatter';
@@ -36,7 +37,24 @@ function describeWeekdays(
   );
 }
 
-/** Returns the basis of the next date, then the label's schedule and any move or skip. */
+/** A due date has no hour, so the label's minimum gap can end during that date or after it. */
+function describeMinimumGap({ formatDate, formatTime }: Formatter, schedule: Schedule): string[] {
+  const gapDays = findCatalogMedication(schedule.medication.medicationId)?.minimumGapDays;
+  if (!gapDays) return [];
+  const end = createTimestamp(new Date(schedule.lastShot.takenAt + gapDays * DAY_MS));
+  if (end.localDate < schedule.nextDate) return [];
+  const time = formatTime(end.epochMs, end.utcOffsetMinutes);
+  return [text.minimumGapEnd(formatDate(end.localDate, 'monthDay'), time)];
+}
+
+function describeNightDose({ formatDate, formatTime }: Formatter, schedule: Schedule): string[] {
+  const { lastShot, lastDoseDate } = schedule;
+  if (lastDoseDate >= lastShot.localDate) return [];
+  const time = formatTime(lastShot.takenAt, lastShot.utcOffsetMinutes);
+  return [text.nightDose(time, formatDate(lastDoseDate, 'monthDay'))];
+}
+
+/** Returns the basis of the next date, then each fact that qualifies it. */
 export function describeSchedule(context: LocaleContext, schedule: Schedule): string[] {
   const { recurrence, medication, isMoved, skippedDose } = schedule;
   const lines = [
@@ -55,5 +73,9 @@ export function describeSchedule(context: LocaleContext, schedule: Schedule): st
   else if (skippedDose) {
     lines.push(text.skipped(context.formatter.formatDate(skippedDose.date, 'monthDay')));
   }
-  return lines;
+  return [
+    ...lines,
+    ...describeMinimumGap(context.formatter, schedule),
+    ...describeNightDose(context.formatter, schedule),
+  ];
 }

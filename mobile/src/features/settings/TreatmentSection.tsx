@@ -10,6 +10,7 @@ import { getMedicationName } from '@/core/records/medication';
 import { ListCard, ListRow } from '@/design/List';
 import { doseStyles } from '@/design/recordStyles';
 import { SectionHeader } from '@/design/SectionHeader';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { settingsText as text } from '@/i18n/settings';
@@ -18,7 +19,7 @@ import { shotsText } from '@/i18n/shots';
 export function TreatmentSection() {
   const { formatClockTime, formatDose } = useFormatter();
   const { medication, doseMg, excludedSites, reminderTime, areRemindersPaused } = useProfile();
-  const doseForm = medication?.form ?? 'injection';
+  const doseForm = useDoseForm();
   const medicationSummary =
     medication && doseMg !== null
       ? `${getMedicationName(medication)} · ${formatDose(doseMg)}`

@@ -1,5 +1,4 @@
-import { isSameMedication } from '@/core/records/medication';
-import { applyInterval, applyMedication } from '@/core/records/profile';
+import { applyInterval, applyMedication, isCurrentMedication } from '@/core/records/profile';
 import { findNewestShot } from '@/db/shotRepository';
 import { toMedicationChoice } from '@/features/medication/medicationInput';
 import type { RegimenInput } from '@/features/medication/regimen';
@@ -14,10 +13,11 @@ export function saveRegimen(context: AppContext, regimen: RegimenInput): Promise
     const newestShot = await findNewestShot(db);
     const updatedProfile = {
       ...applyMedication(profile, medication, regimen.medication.doseMg),
+      overriddenChoice: null,
       // A shot can be dated up to an hour ahead of the clock.
       medicationSetAt: Math.max(context.clock.now().getTime(), (newestShot?.takenAt ?? 0) + 1),
     };
-    return profile.medication && isSameMedication(profile.medication, medication)
+    return isCurrentMedication(medication, profile)
       ? changeInterval(db, updatedProfile, regimen.intervalDays)
       : applyInterval(updatedProfile, regimen.intervalDays);
   });

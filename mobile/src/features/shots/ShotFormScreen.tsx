@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { addDays, countDaysBetween, type IsoDate } from '@/core/dates';
+import { addDays, type IsoDate } from '@/core/dates';
+import { findPauseDays } from '@/core/dosePause';
 import { parseOptionalDate } from '@/core/records/fields';
 import { createShotEntrySchema } from '@/core/records/shot';
 import { getFieldErrors } from '@/core/validation';
@@ -13,6 +14,7 @@ import { NoteField } from '@/features/forms/NoteField';
 import { useForm } from '@/features/forms/useForm';
 import { MedicationCard } from '@/features/medication/MedicationCard';
 import type { MedicationInput } from '@/features/medication/medicationInput';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
@@ -25,14 +27,11 @@ import { createShotFormValues, toShot } from './shotFormValues';
 import { deleteShot, saveShot } from './shotOperations';
 import { SiteCard } from './SiteCard';
 
-/** A gap of more than this many intervals is a pause. */
-const PAUSE_INTERVAL_COUNT = 3;
-
 function ShotForm({ data, date }: { data: ShotFormData; date?: IsoDate }) {
   const context = useAppContext();
   const profile = useProfile();
   const today = useToday();
-  const { editedShot, newestShot } = data;
+  const { editedShot } = data;
   const [initialValues] = useState(() => createShotFormValues(context, data, profile, date));
 
   const form = useForm({
@@ -53,9 +52,7 @@ function ShotForm({ data, date }: { data: ShotFormData; date?: IsoDate }) {
   );
 
   const doseForm = values.medication.form;
-  const gapDays = newestShot
-    ? countDaysBetween(newestShot.localDate, values.timestamp.localDate)
-    : 0;
+  const pauseDays = findPauseDays(data, profile, values.timestamp.localDate);
 
   return (
     <FormScreen
@@ -64,11 +61,11 @@ function ShotForm({ data, date }: { data: ShotFormData; date?: IsoDate }) {
       saveLabel={shotsText.save(doseForm)}
       onDelete={editedShot ? () => deleteShot(context, editedShot) : undefined}
     >
-      {gapDays > PAUSE_INTERVAL_COUNT * profile.intervalDays && (
+      {pauseDays !== null && (
         <Banner
           tone="warning"
           title={shotsText.pause.title}
-          message={shotsText.pause.message(gapDays)}
+          message={shotsText.pause.message(pauseDays)}
         />
       )}
       <MedicationCard
@@ -108,7 +105,7 @@ function ShotForm({ data, date }: { data: ShotFormData; date?: IsoDate }) {
 /** Edits the shot `id`, or logs a new one on `date`. */
 export function ShotFormScreen() {
   const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
-  const doseForm = useProfile().medication?.form ?? 'injection';
+  const doseForm = useDoseForm();
   const query = useRecordQuery({
     key: ['shotForm', id],
     recordKinds: [],

@@ -9,14 +9,14 @@ import { doseStyles } from '@/design/recordStyles';
 import { Screen } from '@/design/Screen';
 import { screenContentStyle } from '@/design/ScreenFrame';
 import { spacing } from '@/design/tokens';
-import { useProfile } from '@/features/runtime/useProfile';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { usePagedRecordQuery } from '@/features/runtime/useRecordQuery';
 import { shotsText } from '@/i18n/shots';
 
 import { ShotRow } from './ShotRow';
 
 export function ShotHistoryScreen() {
-  const doseForm = useProfile().medication?.form ?? 'injection';
+  const doseForm = useDoseForm();
   const query = usePagedRecordQuery({
     key: ['shotHistory'],
     recordKinds: ['shots'],

@@ -24,6 +24,11 @@ describe('a nearby shot', () => {
     ],
     ['of another catalog medication', buildShot('2027-01-11', SAXENDA), buildShot('2027-01-11')],
     [
+      'of a weekly medication the day before a daily one',
+      buildShot('2027-01-10'),
+      buildShot('2027-01-11', SAXENDA),
+    ],
+    [
       'of a daily medication 11 hours earlier',
       buildShot('2027-01-10', { ...SAXENDA, time: '21:00' }),
       buildShot('2027-01-11', SAXENDA),

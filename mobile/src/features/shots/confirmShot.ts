@@ -1,7 +1,7 @@
 import { getMedicationName, isSameMedication } from '@/core/records/medication';
 import { DEFAULT_PROFILE } from '@/core/records/profile';
 import type { Shot } from '@/core/records/shot';
-import { getDuplicateWindowMs, listShotWarnings, type ShotWarning } from '@/core/shotWarnings';
+import { listShotWarnings, MAX_DUPLICATE_WINDOW_MS, type ShotWarning } from '@/core/shotWarnings';
 import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
 import { findPrecedingShot, findShotById, listShotsByInstant } from '@/db/shotRepository';
@@ -23,11 +23,14 @@ export async function loadShotWarnings(db: Db, shot: Shot): Promise<ShotWarning[
   const storedShot = await findShotById(db, shot.id);
   if (storedShot && isSameDose(storedShot, shot)) return [];
   const profile = (await findProfile(db)) ?? DEFAULT_PROFILE;
-  const windowMs = getDuplicateWindowMs(shot, profile);
   return listShotWarnings({
     shot,
     profile,
-    shotsInWindow: await listShotsByInstant(db, shot.takenAt - windowMs, shot.takenAt + windowMs),
+    shotsInWindow: await listShotsByInstant(
+      db,
+      shot.takenAt - MAX_DUPLICATE_WINDOW_MS,
+      shot.takenAt + MAX_DUPLICATE_WINDOW_MS,
+    ),
     precedingShot: await findPrecedingShot(db, shot),
   });
 }

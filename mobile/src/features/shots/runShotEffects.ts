@@ -1,6 +1,13 @@
-import { detectMedicationChange } from '@/core/currentMedication';
-import { getMedicationName, pickMedication } from '@/core/records/medication';
-import { applyMedication } from '@/core/records/profile';
+import {
+  detectMedicationChange,
+  followShot,
+  overridesChoice,
+  restoreChoice,
+} from '@/core/currentMedication';
+import { getMedicationName, isSameMedication } from '@/core/records/medication';
+import { isCurrentMedication, type Profile } from '@/core/records/profile';
+import type { Shot } from '@/core/records/shot';
+import { findNewestTreatmentShot } from '@/db/medicationShotRepository';
 import { findProfile } from '@/db/profileRepository';
 import { findNewestShot } from '@/db/shotRepository';
 import { updateProfile } from '@/features/profile/updateProfile';
@@ -11,35 +18,66 @@ import { shotsText } from '@/i18n/shots';
 
 const TOAST_CHANNEL = 'medication';
 
-async function followNewestShot(context: AppContext): Promise<void> {
-  const [profile, shot] = await context.database.read(
-    async (db) => [await findProfile(db), await findNewestShot(db)] as const,
-  );
-  if (!profile || !shot) return;
-  const change = detectMedicationChange(profile, shot);
-  if (change === 'none') return;
+/** Applies `update` to the profile, and states the resulting medication and dose if they changed. */
+async function changeMedication(
+  context: AppContext,
+  profile: Profile,
+  update: (profile: Profile) => Profile,
+): Promise<void> {
+  await updateProfile(context, update);
+  const { medication, doseMg } = update(profile);
+  if (!medication || doseMg === null) return;
+  const isUnchangedMedication = isCurrentMedication(medication, profile);
+  if (isUnchangedMedication && doseMg === profile.doseMg) return;
 
-  const name = getMedicationName(shot);
-  if (
-    change === 'other_medication' &&
-    !(await context.requestConfirmation(shotsText.adopt(name)))
-  ) {
-    // Dating the current choice after this shot keeps the question from being repeated.
-    return updateProfile(context, { medicationSetAt: shot.takenAt + 1 });
-  }
-
-  await updateProfile(context, (stored) =>
-    applyMedication(stored, pickMedication(shot), shot.doseMg),
-  );
-  const dose = context.formatter.formatDose(shot.doseMg);
-  const message =
-    change === 'dose' ? shotsText.doseChanged(dose) : shotsText.medicationChanged(name, dose);
+  const dose = context.formatter.formatDose(doseMg);
+  const message = isUnchangedMedication
+    ? shotsText.doseChanged(dose)
+    : shotsText.medicationChanged(getMedicationName(medication), dose);
   context.showToast({ message, tone: 'info', channel: TOAST_CHANNEL });
 }
 
-/** Brings the profile, the screens and the reminders in line with the shots. Never rejects. */
-export async function runShotEffects(context: AppContext): Promise<void> {
-  await followNewestShot(context).catch(() =>
+/** Returns the newest shot, unless it is a one-off: a custom medication that the user declines. */
+async function findFollowedShot(
+  context: AppContext,
+  profile: Profile,
+  previousNewestShot: Shot | null,
+): Promise<Shot | null> {
+  const shot = await context.database.read(findNewestShot);
+  if (!shot || detectMedicationChange(profile, shot) !== 'other_medication') return shot;
+
+  const wasDeclined =
+    previousNewestShot?.id === shot.id && isSameMedication(previousNewestShot, shot);
+  const isAdopted =
+    !wasDeclined && (await context.requestConfirmation(shotsText.adopt(getMedicationName(shot))));
+  return isAdopted
+    ? shot
+    : context.database.read((db) => findNewestTreatmentShot(db, profile.medication));
+}
+
+async function followNewestShot(
+  context: AppContext,
+  previousNewestShot: Shot | null,
+): Promise<void> {
+  const profile = await context.database.read(findProfile);
+  if (!profile) return;
+  const shot = await findFollowedShot(context, profile, previousNewestShot);
+  if (!shot || !overridesChoice(shot, profile)) {
+    if (profile.overriddenChoice) await changeMedication(context, profile, restoreChoice);
+  } else if (detectMedicationChange(profile, shot) !== 'none') {
+    await changeMedication(context, profile, (stored) => followShot(stored, shot));
+  }
+}
+
+/**
+ * Brings the profile, the screens and the reminders in line with the shots. Never rejects.
+ * `previousNewestShot` is the newest shot before the change; it raises no question again.
+ */
+export async function runShotEffects(
+  context: AppContext,
+  previousNewestShot: Shot | null = null,
+): Promise<void> {
+  await followNewestShot(context, previousNewestShot).catch(() =>
     context.showToast({ message: shotsText.followFailed, tone: 'error', channel: TOAST_CHANNEL }),
   );
   await Promise.all([refreshRecords(context, 'shots'), rescheduleReminders(context)]);

@@ -1,25 +1,32 @@
 import { createShotEntrySchema, type Shot } from '@/core/records/shot';
 import { validateRecord } from '@/core/validation';
-import { deleteShotById, upsertShot } from '@/db/shotRepository';
+import type { Db } from '@/db/database';
+import { deleteShotById, findNewestShot, upsertShot } from '@/db/shotRepository';
 import { showUndoToast } from '@/features/runtime/actions';
 import type { AppContext } from '@/features/runtime/appContext';
 import { shotsText } from '@/i18n/shots';
 
 import { runShotEffects } from './runShotEffects';
 
-async function storeShot(context: AppContext, shot: Shot): Promise<void> {
-  await context.database.write((db) => upsertShot(db, shot));
-  await runShotEffects(context);
+async function writeShots(context: AppContext, task: (db: Db) => Promise<void>): Promise<void> {
+  const previousNewestShot = await context.database.write(async (db) => {
+    const newestShot = await findNewestShot(db);
+    await task(db);
+    return newestShot;
+  });
+  await runShotEffects(context, previousNewestShot);
 }
 
 /** Inserts `shot`, or replaces the stored shot that has its id. */
 export async function saveShot(context: AppContext, shot: Shot): Promise<void> {
-  await storeShot(context, validateRecord(createShotEntrySchema(context.clock.now()), shot));
+  const validShot = validateRecord(createShotEntrySchema(context.clock.now()), shot);
+  await writeShots(context, (db) => upsertShot(db, validShot));
   context.showToast({ message: shotsText.saved(shot.form) });
 }
 
 export async function deleteShot(context: AppContext, shot: Shot): Promise<void> {
-  await context.database.write((db) => deleteShotById(db, shot.id));
-  await runShotEffects(context);
-  showUndoToast(context, shotsText.deleted(shot.form), () => storeShot(context, shot));
+  await writeShots(context, (db) => deleteShotById(db, shot.id));
+  showUndoToast(context, shotsText.deleted(shot.form), () =>
+    writeShots(context, (db) => upsertShot(db, shot)),
+  );
 }

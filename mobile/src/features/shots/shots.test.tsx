@@ -83,11 +83,42 @@ describe('logging a shot', () => {
 
     expect(await readShots(app)).toMatchObject([{ doseMg: 1.125 }]);
   });
+});
 
-  it('says to check the dose after a pause of over three intervals', async () => {
+describe('the advice to check the dose', () => {
+  const ADVICE = /check your dose with your provider/;
+
+  it('shows after a pause of over three intervals', async () => {
     await renderApp({ shots: [buildShot('2026-12-20')], url: '/log/shot' });
 
     expect(screen.getByText(/22 days ago.*check your dose with your provider/)).toBeOnTheScreen();
+  });
+
+  it('shows despite a recent one-off shot of another name', async () => {
+    const oneOffShot = buildShot('2027-01-09', { medicationId: 'other', customName: 'B12' });
+    await renderApp({ shots: [buildShot('2026-12-20'), oneOffShot], url: '/log/shot' });
+
+    expect(screen.getByText(ADVICE)).toBeOnTheScreen();
+  });
+
+  it('shows after two missed Wegovy shots', async () => {
+    await renderApp({
+      profile: buildProfile({ medication: buildMedication('wegovy') }),
+      shots: [buildShot('2026-12-21', { medicationId: 'wegovy' })],
+      url: '/log/shot',
+    });
+
+    expect(screen.getByText(ADVICE)).toBeOnTheScreen();
+  });
+
+  it('does not show for a first pill one week after a weekly shot', async () => {
+    await renderApp({
+      profile: buildProfile({ medication: buildMedication('rybelsus'), intervalDays: 1 }),
+      shots: [buildShot('2027-01-04')],
+      url: '/log/shot',
+    });
+
+    expect(screen.queryByText(ADVICE)).toBeNull();
   });
 });
 

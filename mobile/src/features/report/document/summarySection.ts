@@ -1,7 +1,7 @@
-import { addDays, getWeekRange } from '@/core/dates';
 import type { OnTimeRate } from '@/core/onTimeRate';
 import { getMedicationName } from '@/core/records/medication';
-import type { Recurrence } from '@/core/schedule';
+import type { Recurrence } from '@/core/recurrence';
+import { formatWeekday } from '@/features/schedule/describeSchedule';
 import type { Formatter } from '@/i18n/formatter';
 import { reportDocumentText as text } from '@/i18n/report';
 
@@ -55,24 +55,23 @@ function renderWeightTile({ report, profile, formatter }: DocumentContext): Mark
   );
 }
 
-function describeRecurrence(recurrence: Recurrence, formatter: Formatter, today: string): string {
+function describeRecurrence(recurrence: Recurrence, formatter: Formatter): string {
   if (recurrence.basis !== 'weekdays') return text.interval(recurrence.intervalDays);
-  const sunday = getWeekRange(today, 0).from;
   return [...recurrence.weekdays]
     .sort()
-    .map((weekday) => formatter.formatDate(addDays(sunday, weekday), 'shortWeekday'))
+    .map((weekday) => formatWeekday(formatter, weekday, 'shortWeekday'))
     .join(', ');
 }
 
 export function renderSummary(context: DocumentContext): Markup {
-  const { shots, skippedDoseCount, onTimeRate, schedule, range } = context.report;
+  const { shots, skippedDoseCount, onTimeRate, schedule } = context.report;
   const onTimeMethod =
     schedule &&
     onTimeRate &&
     text.onTimeMethod(
       getMedicationName(schedule.medication),
       onTimeRate.toleranceDays,
-      describeRecurrence(schedule.recurrence, context.formatter, range.to),
+      describeRecurrence(schedule.recurrence, context.formatter),
     );
   const doseCount = context.formatter.formatNumber(shots.length);
   return html`<div class="tiles">
