@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 export interface PickedDocument {
   name: string;
@@ -41,8 +42,12 @@ function openDocument(name: string, file: File): PickedDocument {
 export function createDocumentPicker(): DocumentPicker {
   return {
     async pickDocument() {
-      // A type filter would disable files whose extension the system does not know.
-      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      const { assets } = await getDocumentAsync({
+        // A type filter would disable files whose extension the system does not know.
+        type: '*/*',
+        // iOS already returns a copy, which `release` would miss if it were copied again.
+        copyToCacheDirectory: Platform.OS !== 'ios',
+      });
       const asset = assets?.[0];
       return asset ? openDocument(asset.name, new File(asset.uri)) : null;
     },

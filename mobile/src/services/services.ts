@@ -4,6 +4,7 @@ import type { Locale } from '@/core/locale';
 import type { SqlConnection } from '@/db/connection';
 
 import type { ApiClient } from './apiClient';
+import type { SystemAppearance } from './appearance';
 import type { Authenticator } from './authenticator';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
@@ -30,6 +31,7 @@ export interface Services {
   locale: Locale;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   apiClient: ApiClient;
+  appearance: SystemAppearance;
   authenticator: Authenticator;
   billing: Billing;
   clock: Clock;
