@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { screenContentStyle, ScreenFrame } from './ScreenFrame';
 import { spacing } from './tokens';
 import { useTheme } from './useTheme';
@@ -22,7 +23,7 @@ export function HeroScreen({ header, footer, isTab, children }: HeroScreenProps)
   const { colors } = useTheme();
   return (
     <ScreenFrame isHero isTab={isTab} footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <KeyboardScrollView>
         <View style={[styles.overscroll, { backgroundColor: colors.hero }]} />
         <View style={[styles.header, { backgroundColor: colors.hero }]}>{header}</View>
         <View style={screenContentStyle}>
@@ -33,7 +34,7 @@ export function HeroScreen({ header, footer, isTab, children }: HeroScreenProps)
           />
           {children}
         </View>
-      </ScrollView>
+      </KeyboardScrollView>
     </ScreenFrame>
   );
 }

@@ -66,7 +66,8 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
       <RowContent {...contentProps} />
       <Switch
         accessible
-        aria-label={contentProps.title}
+        // Switch does not translate `aria-label` for the native control.
+        accessibilityLabel={contentProps.title}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.primary }}

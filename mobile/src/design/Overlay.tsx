@@ -1,5 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Entrance } from './Entrance';
@@ -16,10 +16,14 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal layer of a sheet or dialog. The scrim and Android's back button close it. */
+/**
+ * The modal layer of a sheet or dialog. The scrim and Android's back button close it. It dismisses
+ * the keyboard and does not avoid it, so `children` must contain no text field.
+ */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       aria-label={label}
@@ -29,19 +33,19 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         onAccessibilityEscape={onClose}
         style={{
           flex: 1,
           justifyContent: position,
           paddingTop: insets.top + spacing.lg,
+          paddingBottom: position === 'center' ? insets.bottom : 0,
           backgroundColor: colors.scrim,
         }}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Entrance style={styles.content}>{children}</Entrance>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { screenContentStyle, ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -23,8 +23,6 @@ export function Screen({ footer, isScrollable = true, children, ...headerProps }
 
 export function ScreenScrollView({ children }: { children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenContentStyle}>
-      {children}
-    </ScrollView>
+    <KeyboardScrollView contentContainerStyle={screenContentStyle}>{children}</KeyboardScrollView>
   );
 }

@@ -32,7 +32,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           <IconButton icon={X} label={commonText.close} onPress={onClose} />
         </Row>
         <ScrollView
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {children}

@@ -15,6 +15,12 @@ export function FieldError({ message }: { message: string | undefined }) {
   );
 }
 
+/** The line below a field. `error` replaces `hint`. */
+export function FieldMessage({ hint, error }: { hint?: string; error?: string }) {
+  if (error) return <FieldError message={error} />;
+  return hint ? <Caption>{hint}</Caption> : null;
+}
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** The label is still spoken. */
@@ -68,14 +74,23 @@ export function TextField({
           </AppText>
         ) : null}
       </Row>
-      {error ? <FieldError message={error} /> : hint && <Caption>{hint}</Caption>}
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }
 
 /** Holds text, so that a half-typed number is kept. Parse it with the formatter's `parseInput`. */
 export function NumberField(props: TextFieldProps) {
-  return <TextField inputMode="decimal" maxLength={12} selectTextOnFocus {...props} />;
+  // The iOS decimal pad has no return key. `enterKeyHint` adds a Done button above it.
+  return (
+    <TextField
+      inputMode="decimal"
+      enterKeyHint="done"
+      maxLength={12}
+      selectTextOnFocus
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ function launchWithLock(result: AuthenticationResult, url = '/'): Promise<TestAp
   });
 }
 
-async function leaveAndReturn(): Promise<void> {
+async function cycleAppState(): Promise<void> {
   await setAppState('background');
   await setAppState('active');
 }
@@ -29,7 +29,7 @@ describe('the setting', () => {
   it('is off by default', async () => {
     const app = await renderApp();
 
-    await leaveAndReturn();
+    await cycleAppState();
 
     expect(listHeadings()).toContain('Today');
     expect(app.authenticator.promptMessages).toEqual([]);
@@ -71,7 +71,7 @@ it('locks on leaving and prompts once on return', async () => {
   const app = await launchWithLock('authenticated');
   app.authenticator.result = 'cancelled';
 
-  await leaveAndReturn();
+  await cycleAppState();
 
   expect(listHeadings()).toEqual(['Pennant is locked']);
   expect(app.authenticator.promptMessages).toHaveLength(2);
@@ -121,7 +121,7 @@ it('keeps typed text across a lock', async () => {
   await launchWithLock('authenticated', '/settings/delete');
   await enterText('Type DELETE to confirm', 'DEL');
 
-  await leaveAndReturn();
+  await cycleAppState();
 
   expect(screen.getByDisplayValue('DEL')).toBeOnTheScreen();
 });

@@ -9,8 +9,8 @@ interface LockState {
   isPromptPending: boolean;
   isAuthenticating: boolean;
   hasFailed: boolean;
-  lock: () => void;
-  unlock: () => Promise<AuthenticationResult>;
+  lockApp: () => void;
+  unlockApp: () => Promise<AuthenticationResult>;
 }
 
 export function requestAuthentication(
@@ -26,11 +26,11 @@ export function createLockStore(authenticator: Authenticator, isInitiallyLocked:
     isPromptPending: isInitiallyLocked,
     isAuthenticating: false,
     hasFailed: false,
-    lock() {
+    lockApp() {
       // Android's passcode screen backgrounds the app. Prompting again after it would loop.
       if (!get().isAuthenticating) set({ isLocked: true, isPromptPending: true, hasFailed: false });
     },
-    async unlock() {
+    async unlockApp() {
       set({ isAuthenticating: true, isPromptPending: false, hasFailed: false });
       const result = await requestAuthentication(authenticator, appLockText.unlockPrompt);
       set({ isAuthenticating: false, hasFailed: result === 'failed' });

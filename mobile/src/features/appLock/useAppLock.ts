@@ -23,12 +23,12 @@ export function useAppLock() {
   const context = useAppContext();
   const isEnabled = useSetting('isAppLockEnabled');
   const [store] = useState(() => createLockStore(context.authenticator, isEnabled));
-  const { isLocked, isPromptPending, hasFailed, lock, unlock } = useStore(store);
+  const { isLocked, isPromptPending, hasFailed, lockApp, unlockApp } = useStore(store);
   const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
 
   function requestUnlock(): void {
     runAction(context, async () => {
-      if ((await unlock()) !== 'not_enrolled') return;
+      if ((await unlockApp()) !== 'not_enrolled') return;
       await context.settingsStore.getState().updateSettings({ isAppLockEnabled: false });
       context.showToast({ message: appLockText.turnedOff, tone: 'info' });
     });
@@ -38,9 +38,9 @@ export function useAppLock() {
   useEffect(() => {
     if (!isEnabled) return;
     return subscribeToAppState((status) => {
-      if (status === 'background') lock();
+      if (status === 'background') lockApp();
     });
-  }, [isEnabled, lock]);
+  }, [isEnabled, lockApp]);
 
   useEffect(() => {
     if (isActive && isPromptPending) openPrompt();

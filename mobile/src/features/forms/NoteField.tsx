@@ -23,6 +23,8 @@ export function NoteField({ value, onChange, error }: NoteFieldProps) {
         <TextInput
           aria-label={commonText.note}
           multiline
+          // With its own scrolling off, iOS scrolls the screen to follow the caret.
+          scrollEnabled={false}
           placeholder={commonText.addNote}
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={scheme}

@@ -1,7 +1,7 @@
 import type { WeightUnit } from '@/core/units';
 import { Caption } from '@/design/AppText';
 import { Column, Row } from '@/design/layout';
-import { FieldError, NumberField } from '@/design/TextField';
+import { FieldMessage, NumberField } from '@/design/TextField';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { commonText } from '@/i18n/common';
 
@@ -58,7 +58,7 @@ export function WeightField({ unit, value, onChange, ...fieldProps }: WeightFiel
           />
         </Column>
       </Row>
-      {error ? <FieldError message={error} /> : hint && <Caption>{hint}</Caption>}
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }

@@ -18,7 +18,7 @@ interface FormOptions<Values> {
   save: (values: Values) => Promise<boolean>;
 }
 
-/** Asks before the screen closes while `hasChanges`. Returns a function that closes unasked. */
+/** Asks before the screen closes while `hasChanges`. The returned function closes at once. */
 function useDiscardGuard(hasChanges: boolean): () => void {
   const { requestConfirmation } = useAppContext();
   const navigation = useNavigation();
@@ -79,10 +79,10 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   );
 
   // Errors show only after a submit, so typing before one validates nothing.
-  const revalidate = useEffectEvent(() => {
+  const revalidateForm = useEffectEvent(() => {
     if (submitCount > 0) void validateForm();
   });
-  useEffect(() => revalidate(), [values]);
+  useEffect(() => revalidateForm(), [values]);
 
   return {
     values,
