@@ -2,10 +2,13 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '@/Root';
 import { createPhoneServices } from '@/services/createPhoneServices';
+import { reloadOnTimeZoneChange } from '@/services/reloadOnTimeZoneChange';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createFakeBilling } from './fakeBilling';
@@ -37,15 +40,21 @@ function createDevServices() {
   };
 }
 
+void preventAutoHideAsync();
+if (Platform.OS !== 'web') reloadOnTimeZoneChange();
+
 const services = createDevServices();
 
 function DevApp() {
   // A browser test sets launch options, and its screenshots leave the menu out.
   const hasMenu = globalThis.pennantLaunchOptions === undefined;
+  // The router's own SafeAreaProvider does not enclose the menu.
   return (
-    <Root services={services}>
-      {hasMenu && <DevMenu billing={services.billing} notifier={services.notifier} />}
-    </Root>
+    <SafeAreaProvider>
+      <Root services={services}>
+        {hasMenu && <DevMenu billing={services.billing} notifier={services.notifier} />}
+      </Root>
+    </SafeAreaProvider>
   );
 }
 
