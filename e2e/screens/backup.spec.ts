@@ -15,7 +15,7 @@ test('backup and restore', async ({ page }) => {
   await chooseBackup(page, Buffer.from('Date,Weight'));
   await captureScreen(page, 'restore-foreign-file');
   await chooseBackup(page, backup);
-  await expect(page.getByText('Shots and pills')).toBeVisible();
+  await expect(page.getByText('23 on this phone now')).toBeVisible();
   await captureScreen(page, 'restore-preview');
 
   await page.evaluate(() => {
@@ -28,6 +28,13 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'restore-confirmation');
   await clickButton(page, 'Replace and restore');
   await captureScreen(page, 'restore-progress');
+});
+
+test('a failed backup', async ({ page }) => {
+  await openApp(page, '/settings/data', { history: 'newUser', failingSql: 'from "imports"' });
+  await clickButton(page, 'Create backup');
+  await expect(page.getByText('Couldn’t create the file')).toBeVisible();
+  await captureScreen(page, 'data-export-failed');
 });
 
 test('delete all', async ({ page }) => {

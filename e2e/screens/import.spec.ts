@@ -6,8 +6,8 @@ import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { chooseImportFile } from '../support/importFile';
 
-const FLAWED_CSV = `${SHOTSY_CSV.replace('Fatigue', 'Fatigue,Waist')}
-2026-06-25,Wegovy® 0.5 mg,08:00,Left Arm,,1,1998,,,,,,,,97
+const FLAWED_CSV = `${SHOTSY_CSV.replace('Fatigue', 'Fatigue,Waist,Hair Loss')}
+2026-06-25,Wegovy® 0.5 mg,08:00,Left Arm,,1,1998,,,,,,,,97,3
 2026-06-31,,,,,,199.2
 2026-07-02,Wegovy® 20 units,08:00`;
 
@@ -23,7 +23,7 @@ test('Import, from the start to undo', async ({ page }) => {
   await expect(page.getByText('Ready to add')).toBeVisible();
   await captureScreen(page, 'import-preview');
 
-  await clickButton(page, 'Import 10 entries');
+  await clickButton(page, 'Import 11 entries');
   await expect(page.getByText('Last import')).toBeVisible();
   await captureScreen(page, 'import-done');
 
@@ -59,7 +59,7 @@ test('Import in progress', async ({ page }) => {
   await openApp(page, '/import', { history: 'newUser', now: FIXED_NOW });
   await chooseImportFile(page, 'history.csv', generateShotsyCsv(40_000, '2027-01-10'));
   // These states end by themselves, so each gets one screenshot.
-  await expect(page.getByRole('heading', { name: 'Reading your file…' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Reading your file' })).toBeVisible();
   await page.screenshot({ path: 'screenshots/import-reading.light.png' });
 
   await page.getByRole('button', { name: /^Import \d/ }).click({ timeout: 120_000 });

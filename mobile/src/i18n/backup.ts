@@ -32,8 +32,6 @@ export const backupText = {
   restoreRow: { title: 'Restore a backup', subtitle: 'Replaces what’s on this phone' },
   importRow: { title: 'Import from another app', subtitle: 'Adds to your history' },
   deleteRow: { title: 'Delete all data', subtitle: 'Erases everything on this phone' },
-  keepOpen: 'Keep Pennant open until this finishes.',
-  percent: (percent: number) => `${percent}%`,
 };
 
 export type RestoreFailure = BackupErrorCode | 'unreadable' | 'write_failed';
@@ -83,13 +81,6 @@ export const restoreText = {
   checking: 'Checking the backup',
   restoring: 'Restoring your history',
   backupDate: (date: string, time: string) => `${date} at ${time}`,
-  tableNames: {
-    shots: 'Shots and pills',
-    metrics: 'Weights and metrics',
-    sideEffects: 'Side effects',
-    photos: 'Photos',
-  },
-  currentCount: (count: string) => `${count} on this phone now`,
   alsoIncluded: 'Your medication, schedule, goals, supplies and saved insights come with it.',
   missingPhotos: (count: number) =>
     `${pluralize(count, 'photo')} had no image when this backup was made.`,

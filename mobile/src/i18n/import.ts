@@ -16,10 +16,17 @@ import type { WeightUnit } from '@/core/units';
 import type { Formatter } from './formatter';
 
 const SAVE_AS_CSV = 'In a spreadsheet app, save it as “CSV UTF-8”.';
+const MAX_LISTED_NAME_COUNT = 20;
 
 /** Counts here reach the thousands, so they are grouped as the phone's region writes them. */
 function formatEntryCount({ formatNumber }: Formatter, count: number): string {
   return `${formatNumber(count)} ${count === 1 ? 'entry' : 'entries'}`;
+}
+
+function formatNameList(names: string[]): string {
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  const list = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return unlistedCount > 0 ? `${list} and ${unlistedCount} more` : list;
 }
 
 function formatLocation({ rowNumber, columnName }: ValueSource): string {
@@ -42,7 +49,7 @@ export const importText = {
     },
     pennant: { title: 'Pennant', subtitle: 'Its own CSV export' },
   },
-  reading: { title: 'Reading your file…', message: 'Nothing is added until you say so.' },
+  reading: 'Reading your file',
   questions: {
     weightUnit: {
       title: 'Pounds or kilograms?',
@@ -68,12 +75,6 @@ export const importText = {
     weights: 'Weight history',
     pennant: 'Pennant export',
   } satisfies Record<ImportFormat, string>,
-  counts: {
-    shots: 'Doses',
-    weights: 'Weights',
-    otherMetrics: 'Food, water and activity',
-    sideEffects: 'Side effects',
-  },
   preview: {
     readyLabel: 'Ready to add',
     entryCount: formatEntryCount,
@@ -87,18 +88,15 @@ export const importText = {
     },
     duplicates: (formatter: Formatter, count: number) =>
       `Pennant already has ${formatEntryCount(formatter, count)} from this file. What you have stays as it is.`,
-    ignoredColumns: (names: string[], unlistedCount: number) =>
-      `Columns that aren’t imported: ${names.join(', ')}${unlistedCount > 0 ? ` and ${unlistedCount} more` : ''}.`,
+    customKinds: (names: string[]) => `Added as your own side effects: ${formatNameList(names)}.`,
+    ignoredColumns: (names: string[]) => `Columns that aren’t imported: ${formatNameList(names)}.`,
     skippedDetail: (source: ValueSource) =>
       source.text === '' ? formatLocation(source) : `${formatLocation(source)} · “${source.text}”`,
     skippedNotice: (count: string) => `${count} skipped, listed below`,
     skippedTitle: (count: string) => `Skipped (${count})`,
-    writeFailed: {
-      title: 'Nothing was imported',
-      message: 'Your entries are as they were. Check your phone’s free space and try again.',
-    },
+    writeFailed: 'Nothing was imported. Check your phone’s free space and try again.',
   },
-  writing: { title: 'Adding your entries…', percent: (percent: number) => `${percent}%` },
+  writing: 'Adding your entries',
   done: {
     title: 'Your history is in',
     message: (formatter: Formatter, count: number) => `Added ${formatEntryCount(formatter, count)}`,
@@ -129,10 +127,10 @@ export function getImportErrorMessage(
     file_too_large: `It’s larger than ${MAX_FILE_MEGABYTES} MB. Export a shorter period, or split the file.`,
     too_many_rows: `It has more than ${formatNumber(MAX_ROW_COUNT)} rows. Export a shorter period, or split the file.`,
     malformed_json: 'The file is damaged or cut short. Export it again from the other app.',
-    malformed_quotes: `Row ${rowNumber} has a quotation mark that isn’t closed. Fix that row and try again.`,
+    malformed_quotes: `Row ${rowNumber} has a quotation mark that’s unclosed or out of place. Fix that row and try again.`,
     row_too_long: `Row ${rowNumber} is far too long to be an entry. Remove it and try again.`,
     no_data_rows: 'It has no entries, only headings. Export it again from the other app.',
-    not_text: `It isn’t a CSV text file. If it’s a ZIP file, unzip it first. ${SAVE_AS_CSV}`,
+    not_text: `It isn’t a CSV text file. ${SAVE_AS_CSV} A Pennant backup opens with “Restore a backup”; unzip any other ZIP file first.`,
     unknown_format:
       'Pennant found no heading row with a Date column and a Weight or Shot column. Headings must be in English.',
     unsupported_version: 'Pennant can’t read this version of Shotsy’s file. Use its CSV export.',
@@ -154,16 +152,16 @@ export function createSkipReasonFormatter(
     duplicate_row: 'An earlier row has this entry',
     extra_cells: 'The row has more values than headings',
     invalid_characters: `Some characters can’t be read. ${SAVE_AS_CSV}`,
-    mismatched_shots: 'The row needs one value here for each shot',
+    mismatched_shots: 'The row needs one value here for each dose',
     missing_date: 'The row has no date',
-    missing_medication: 'The shot has no medication',
+    missing_medication: 'The dose has no medication',
     missing_weight: 'The row has no weight',
     name_required: 'The name is missing',
     name_too_long: `The name is over ${MAX_NAME_LENGTH} characters`,
     negative_value: 'The amount is negative',
     not_taken: 'Marked as not taken',
     note_too_long: `The note is over ${formatNumber(MAX_NOTE_LENGTH)} characters`,
-    note_without_entry: 'The day has no shot or side effect to hold this note',
+    note_without_entry: 'This note has no dose or side effect to go with',
     number_required: 'A number is missing',
     other_section: 'This part of the file isn’t a table that Pennant reads',
     pain_out_of_range: `Pain must be from 0 to ${MAX_PAIN}`,
@@ -174,7 +172,7 @@ export function createSkipReasonFormatter(
     time_in_future: 'The time is in the future',
     unknown_unit: 'Pennant doesn’t know this unit',
     unreadable_date: 'This isn’t a date',
-    unreadable_dose: 'The shot has no dose in mg',
+    unreadable_dose: 'The dose isn’t given in mg',
     unreadable_number: 'This isn’t a number',
     unreadable_time: 'This isn’t a time',
     unreadable_value: 'Pennant doesn’t recognize this entry',

@@ -1,25 +1,26 @@
 import type { DateRange, IsoDate } from '../dates';
 import type { SourcedRecords } from './importTypes';
 
+/** The number of records of each kind. */
 export interface RecordCounts {
-  shotCount: number;
-  weightCount: number;
-  otherMetricCount: number;
-  sideEffectCount: number;
+  shots: number;
+  weights: number;
+  otherMetrics: number;
+  sideEffects: number;
 }
 
 export function countRecords({ shots, metrics, sideEffects }: SourcedRecords): RecordCounts {
   const weightCount = metrics.filter(({ record }) => record.type === 'weight').length;
   return {
-    shotCount: shots.length,
-    weightCount,
-    otherMetricCount: metrics.length - weightCount,
-    sideEffectCount: sideEffects.length,
+    shots: shots.length,
+    weights: weightCount,
+    otherMetrics: metrics.length - weightCount,
+    sideEffects: sideEffects.length,
   };
 }
 
 export function getTotalCount(counts: RecordCounts): number {
-  return counts.shotCount + counts.weightCount + counts.otherMetricCount + counts.sideEffectCount;
+  return counts.shots + counts.weights + counts.otherMetrics + counts.sideEffects;
 }
 
 /** Returns null when there is no record. */

@@ -13,7 +13,7 @@ import { SHOT_SITES } from '../records/shot';
 import { STANDARD_SIDE_EFFECT_KINDS } from '../records/sideEffect';
 import type { Timestamp } from '../timestamp';
 import { parseNumberCell } from './amounts';
-import { joinNote, toLookupKey } from './cellText';
+import { joinNote, normalizeToken, toLookupKey } from './cellText';
 import { findColumn, getCell, type Column } from './columns';
 import type { FileDateTime } from './dateCell';
 import type { ValueSource } from './importTypes';
@@ -34,7 +34,7 @@ interface Row {
 const IDENTIFYING_KEYS = ['record', 'name', 'value'];
 
 function hasLabel({ text }: ValueSource, label: string): boolean {
-  return text.toLowerCase() === label.toLowerCase();
+  return normalizeToken(text).toLowerCase() === label.toLowerCase();
 }
 
 /** Returns the item that the row names, unless the row marks the name as the user's own. */

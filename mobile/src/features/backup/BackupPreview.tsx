@@ -8,23 +8,15 @@ import { Banner } from '@/design/Banner';
 import { Card } from '@/design/Card';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Divider, Row } from '@/design/layout';
-import { DividedList, ListRow } from '@/design/List';
-import { doseStyles, metricStyles, photoStyle, sideEffectStyle } from '@/design/recordStyles';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { useHasProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { RecordCountList } from '@/features/transfer/RecordCountList';
 import { restoreText as text } from '@/i18n/backup';
-
-const COUNTED_TABLES = [
-  { name: 'shots', style: doseStyles.injection },
-  { name: 'metrics', style: metricStyles.weight },
-  { name: 'sideEffects', style: sideEffectStyle },
-  { name: 'photos', style: photoStyle },
-] as const;
 
 /** What the backup holds, beside what it would replace. */
 export function BackupPreview({ manifest, fileName }: { manifest: Manifest; fileName: string }) {
-  const { formatClockTime, formatDate, formatNumber } = useFormatter();
+  const { formatClockTime, formatDate } = useFormatter();
   const hasProfile = useHasProfile();
   const { data: currentCounts } = useRecordQuery({
     key: ['recordCounts'],
@@ -51,22 +43,10 @@ export function BackupPreview({ manifest, fileName }: { manifest: Manifest; file
         </Row>
         <Column>
           <Divider />
-          <DividedList>
-            {COUNTED_TABLES.map(({ name, style }) => (
-              <ListRow
-                key={name}
-                {...style}
-                title={text.tableNames[name]}
-                subtitle={
-                  hasProfile && currentCounts
-                    ? text.currentCount(formatNumber(currentCounts[name]))
-                    : undefined
-                }
-                value={formatNumber(manifest.rowCounts[name] ?? 0)}
-              />
-            ))}
-          </DividedList>
-          <Divider />
+          <RecordCountList
+            counts={manifest.rowCounts}
+            currentCounts={hasProfile ? currentCounts : undefined}
+          />
         </Column>
         <Caption>{text.alsoIncluded}</Caption>
       </Card>

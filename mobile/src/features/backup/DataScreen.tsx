@@ -16,9 +16,9 @@ import { Column, Row } from '@/design/layout';
 import { ListCard, ListRow } from '@/design/List';
 import { Screen } from '@/design/Screen';
 import { SectionHeader } from '@/design/SectionHeader';
+import { ProgressScreen } from '@/features/transfer/ProgressScreen';
 import { backupText as text } from '@/i18n/backup';
 
-import { ProgressCard } from './ProgressCard';
 import { useExport } from './useExport';
 import { useLastBackupLabel } from './useLastBackupLabel';
 
@@ -45,13 +45,9 @@ function BackupCard({ onCreate }: { onCreate: () => void }) {
 }
 
 export function DataScreen() {
-  const { state, progress, startBackup, startCsv } = useExport();
+  const { state, operation, startBackup, startCsv } = useExport();
   if (state.status === 'running') {
-    return (
-      <Screen title={text.title}>
-        <ProgressCard title={state.title} progress={progress} />
-      </Screen>
-    );
+    return <ProgressScreen title={text.title} heading={state.title} operation={operation} />;
   }
   return (
     <Screen title={text.title}>

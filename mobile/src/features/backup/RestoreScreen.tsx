@@ -9,10 +9,10 @@ import { Button, TextButton } from '@/design/Button';
 import { EmptyState } from '@/design/EmptyState';
 import { Screen } from '@/design/Screen';
 import { spacing } from '@/design/tokens';
+import { ProgressScreen } from '@/features/transfer/ProgressScreen';
 import { restoreText as text, type RestoreFailure } from '@/i18n/backup';
 
 import { BackupPreview } from './BackupPreview';
-import { ProgressCard } from './ProgressCard';
 import { useRestore } from './useRestore';
 
 function FailureBanner({ failure }: { failure: RestoreFailure }) {
@@ -40,8 +40,8 @@ function useReturnToToday(isRequested: boolean): void {
 }
 
 export function RestoreScreen() {
-  const { state, progress, chooseFile, restore } = useRestore();
-  usePreventRemove(state.step === 'restoring', progress.cancel);
+  const { state, operation, chooseFile, confirmRestore } = useRestore();
+  usePreventRemove(state.step === 'restoring', operation.cancel);
   useReturnToToday(state.step === 'restored');
 
   if (state.step === 'choosing') {
@@ -59,7 +59,7 @@ export function RestoreScreen() {
 
   if (state.step === 'previewing') {
     return (
-      <Screen title={text.title} footer={<Button label={text.restore} onPress={restore} />}>
+      <Screen title={text.title} footer={<Button label={text.restore} onPress={confirmRestore} />}>
         {state.failure && <FailureBanner failure={state.failure} />}
         <BackupPreview manifest={state.backup.reader.manifest} fileName={state.fileName} />
         <TextButton label={text.chooseAnother} onPress={chooseFile} />
@@ -67,12 +67,6 @@ export function RestoreScreen() {
     );
   }
 
-  return (
-    <Screen title={text.title}>
-      <ProgressCard
-        title={state.step === 'checking' ? text.checking : text.restoring}
-        progress={progress}
-      />
-    </Screen>
-  );
+  const heading = state.step === 'checking' ? text.checking : text.restoring;
+  return <ProgressScreen title={text.title} heading={heading} operation={operation} />;
 }

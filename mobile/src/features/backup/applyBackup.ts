@@ -3,18 +3,17 @@ import { insertRows } from '@/db/insertRows';
 import { RECORD_TABLE_NAMES, RECORD_TABLES } from '@/db/tableList';
 import { deleteRecordRows } from '@/db/tableRepository';
 import { removeUnreferencedPhotos } from '@/features/photos/removeUnreferencedPhotos';
+import {
+  createProgressTracker,
+  type ProgressListener,
+  type ProgressTracker,
+} from '@/features/transfer/progressTracker';
 import type { IdGenerator } from '@/services/idGenerator';
 import type { PhotoStore } from '@/services/photoStore';
 
 import type { BackupReader } from './backupReader';
+import { estimateWork, WORK_PER_PHOTO } from './estimateWork';
 import type { ValidatedBackup } from './inspectBackup';
-import {
-  estimateWork,
-  trackProgress,
-  WORK_PER_PHOTO,
-  type AdvanceProgress,
-  type ProgressListener,
-} from './progress';
 
 interface RestoreTarget {
   database: Database;
@@ -60,7 +59,7 @@ async function replaceRows(
   db: Db,
   reader: BackupReader,
   stagedFileNames: StagedFileNames,
-  advance: AdvanceProgress,
+  tracker: ProgressTracker,
 ): Promise<void> {
   await deleteRecordRows(db);
   for (const name of RECORD_TABLE_NAMES) {
@@ -69,7 +68,7 @@ async function replaceRows(
         if ('takenOn' in row) row.fileName = stagedFileNames.get(row.fileName) ?? row.fileName;
       }
       await insertRows(db, RECORD_TABLES[name].table, rows);
-      await advance(rows.length);
+      await tracker.addWork(rows.length);
     });
   }
 }
@@ -83,15 +82,15 @@ export async function applyBackup(
   { reader, photoFileNames }: ValidatedBackup,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const advance = trackProgress(estimateWork(reader.manifest.rowCounts), onProgress);
+  const tracker = createProgressTracker(onProgress, estimateWork(reader.manifest.rowCounts));
   const stagedFileNames: StagedFileNames = new Map();
   try {
     for (const fileName of photoFileNames) {
       const bytes = await reader.readPhoto(fileName);
       if (bytes) await stagePhoto(target, { fileName, bytes }, stagedFileNames);
-      await advance(WORK_PER_PHOTO);
+      await tracker.addWork(WORK_PER_PHOTO);
     }
-    await target.database.write((db) => replaceRows(db, reader, stagedFileNames, advance));
+    await target.database.write((db) => replaceRows(db, reader, stagedFileNames, tracker));
   } finally {
     for (const name of stagedFileNames.values()) target.photoStore.reservedFileNames.delete(name);
     // A failed cleanup must not change the reported outcome; the next cleanup removes the files.

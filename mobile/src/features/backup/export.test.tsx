@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { restartApp } from '@dev/testing/renderApp';
+import { flushUpdates, restartApp } from '@dev/testing/renderApp';
 import { renderAppWithData } from '@dev/testing/renderAppWithData';
 import { buildStoredData } from '@dev/testing/storedData';
 import { press } from '@dev/testing/userActions';
@@ -18,6 +18,20 @@ it.each([
   expect(app.fileSharer.sharedFiles).toMatchObject([
     { uri: `file:///cache/exports/${fileName}`, mimeType },
   ]);
+});
+
+it('writes one backup for a double tap', async () => {
+  const app = await renderAppWithData(data, '/settings/data');
+  const writeExport = jest.spyOn(app.fileStore, 'writeExport');
+  const button = screen.getByRole('button', { name: 'Create backup' });
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+
+  expect(writeExport).toHaveBeenCalledTimes(1);
 });
 
 it('shows the date of the last backup after a restart', async () => {

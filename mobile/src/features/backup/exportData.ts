@@ -1,9 +1,9 @@
 import { toLocalDate } from '@/core/dates';
 import type { AppContext } from '@/features/runtime/appContext';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
 import { backupText } from '@/i18n/backup';
 import type { SharedFile } from '@/services/fileSharer';
 
-import type { ProgressListener } from './progress';
 import { recordBackupTime } from './recordBackupTime';
 import { writeBackup } from './writeBackup';
 import { writeCsv } from './writeCsv';

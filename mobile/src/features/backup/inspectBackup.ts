@@ -2,9 +2,10 @@ import { BackupError } from '@/core/backup/backupError';
 import type { ByteSource } from '@/core/backup/zipDirectory';
 import type { IsoDate } from '@/core/dates';
 import { RECORD_TABLE_NAMES } from '@/db/tableList';
+import { createProgressTracker, type ProgressListener } from '@/features/transfer/progressTracker';
 
 import { openBackupReader, type BackupReader, type BackupRow } from './backupReader';
-import { estimateWork, trackProgress, WORK_PER_PHOTO, type ProgressListener } from './progress';
+import { estimateWork, WORK_PER_PHOTO } from './estimateWork';
 
 /** A backup whose every row and photo has been checked. */
 export interface ValidatedBackup {
@@ -25,7 +26,7 @@ export async function inspectBackup(
   const reader = await openBackupReader(source);
   const { rowCounts } = reader.manifest;
   if (rowCounts.profile !== 1) throw new BackupError('corrupt', 'expected one profile row');
-  const advance = trackProgress(estimateWork(rowCounts), onProgress);
+  const tracker = createProgressTracker(onProgress, estimateWork(rowCounts));
   const weightDates = new Set<IsoDate>();
   const photoFileNames = new Set<string>();
 
@@ -41,12 +42,12 @@ export async function inspectBackup(
         addUniqueKey(ids, row.id, `${name} id`);
         inspectRow(row);
       }
-      return advance(rows.length);
+      return tracker.addWork(rows.length);
     });
   }
   for (const fileName of photoFileNames) {
     await reader.readPhoto(fileName);
-    await advance(WORK_PER_PHOTO);
+    await tracker.addWork(WORK_PER_PHOTO);
   }
   return { reader, photoFileNames };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { ROWS_PER_PAGE } from '@/core/backup/manifest';
 import { deleteAllData } from '@/features/deletion/deleteAllData';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
 import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
 import {
   buildBackupFile,
@@ -16,7 +17,6 @@ import type { TestContext } from '@dev/testing/testContext';
 
 import { exportBackup } from './exportData';
 import { inspectBackup } from './inspectBackup';
-import type { ProgressListener } from './progress';
 import { restoreBackup } from './restoreBackup';
 
 const currentData = buildStoredData('current');

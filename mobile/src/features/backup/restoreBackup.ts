@@ -2,10 +2,10 @@ import { expireToasts } from '@/features/deletion/expireToasts';
 import { rescheduleReminders } from '@/features/reminders/rescheduleReminders';
 import type { AppContext } from '@/features/runtime/appContext';
 import { refreshAllRecords } from '@/features/runtime/refreshRecords';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
 
 import { applyBackup } from './applyBackup';
 import type { ValidatedBackup } from './inspectBackup';
-import type { ProgressListener } from './progress';
 import { recordBackupTime } from './recordBackupTime';
 
 /** Replaces all records and photos with `backup`. When it rejects, nothing has changed. */

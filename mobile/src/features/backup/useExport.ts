@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { BackupError } from '@/core/backup/backupError';
 import { useAppContext } from '@/features/runtime/useAppContext';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
+import { CancellationError, useOperation } from '@/features/transfer/useOperation';
 import { backupText } from '@/i18n/backup';
 
 import { exportBackup, exportCsv, ShareError } from './exportData';
-import type { ProgressListener } from './progress';
-import { CancellationError, useProgress } from './useProgress';
 
 type ExportState =
   | { status: 'idle' }
@@ -22,20 +22,22 @@ function toFailureState(error: unknown): ExportState {
 
 export function useExport() {
   const context = useAppContext();
-  const progress = useProgress();
+  const operation = useOperation();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
 
-  function runExport(title: string, task: (listener: ProgressListener) => Promise<ExportState>) {
-    setState({ status: 'running', title });
-    task(progress.startProgress()).then(setState, (error) => setState(toFailureState(error)));
+  function runExport(title: string, task: (onProgress: ProgressListener) => Promise<ExportState>) {
+    operation.runExclusively(async (onProgress) => {
+      setState({ status: 'running', title });
+      setState(await task(onProgress).catch(toFailureState));
+    });
   }
 
   return {
     state,
-    progress,
+    operation,
     startBackup: () =>
-      runExport(backupText.creating, async (listener) => {
-        const { missingPhotoCount } = await exportBackup(context, listener);
+      runExport(backupText.creating, async (onProgress) => {
+        const { missingPhotoCount } = await exportBackup(context, onProgress);
         if (missingPhotoCount > 0) {
           return { status: 'warning', message: backupText.missingPhotos(missingPhotoCount) };
         }
@@ -43,8 +45,8 @@ export function useExport() {
         return { status: 'idle' };
       }),
     startCsv: () =>
-      runExport(backupText.csv.creating, async (listener) => {
-        await exportCsv(context, listener);
+      runExport(backupText.csv.creating, async (onProgress) => {
+        await exportCsv(context, onProgress);
         return { status: 'idle' };
       }),
   };

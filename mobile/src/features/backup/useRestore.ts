@@ -1,16 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { BackupError } from '@/core/backup/backupError';
 import { rescheduleReminders } from '@/features/reminders/rescheduleReminders';
 import type { AppContext } from '@/features/runtime/appContext';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useHasProfile } from '@/features/runtime/useProfile';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
+import { CancellationError, useOperation } from '@/features/transfer/useOperation';
 import { restoreText, type RestoreFailure } from '@/i18n/backup';
 import type { PickedDocument } from '@/services/documentPicker';
 
 import { inspectBackup, type ValidatedBackup } from './inspectBackup';
 import { restoreBackup } from './restoreBackup';
-import { CancellationError, useProgress } from './useProgress';
 
 export type RestoreState =
   | { step: 'choosing'; failure?: RestoreFailure }
@@ -37,41 +38,31 @@ async function enableReminders(context: AppContext): Promise<void> {
 export function useRestore() {
   const context = useAppContext();
   const hasProfile = useHasProfile();
-  const progress = useProgress();
+  const operation = useOperation();
   const [state, setState] = useState<RestoreState>({ step: 'choosing' });
   const [document, setDocument] = useState<PickedDocument | null>(null);
-  // A ref, because a second tap can arrive before the render that removes the button.
-  const isBusyRef = useRef(false);
   useEffect(() => () => releaseDocument(document), [document]);
 
-  function runExclusively(task: () => Promise<void>): void {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    void task().finally(() => {
-      isBusyRef.current = false;
-    });
-  }
-
-  async function chooseFile(): Promise<void> {
+  async function chooseFile(onProgress: ProgressListener): Promise<void> {
     try {
       const pickedDocument = await context.documentPicker.pickDocument();
       if (!pickedDocument) return;
       setDocument(pickedDocument);
       setState({ step: 'checking' });
-      const backup = await inspectBackup(pickedDocument, progress.startProgress());
+      const backup = await inspectBackup(pickedDocument, onProgress);
       setState({ step: 'previewing', backup, fileName: pickedDocument.name });
     } catch (error) {
       setState({ step: 'choosing', failure: toFailure(error, 'unreadable') });
     }
   }
 
-  async function restore(): Promise<void> {
+  async function confirmRestore(onProgress: ProgressListener): Promise<void> {
     if (state.step !== 'previewing') return;
     const confirmation = { ...restoreText.confirmation, isDestructive: true };
     if (hasProfile && !(await context.requestConfirmation(confirmation))) return;
     setState({ step: 'restoring' });
     try {
-      await restoreBackup(context, state.backup, progress.startProgress());
+      await restoreBackup(context, state.backup, onProgress);
     } catch (error) {
       return setState({ ...state, failure: toFailure(error, 'write_failed') });
     }
@@ -82,8 +73,8 @@ export function useRestore() {
 
   return {
     state,
-    progress,
-    chooseFile: () => runExclusively(chooseFile),
-    restore: () => runExclusively(restore),
+    operation,
+    chooseFile: () => operation.runExclusively(chooseFile),
+    confirmRestore: () => operation.runExclusively(confirmRestore),
   };
 }

@@ -12,17 +12,16 @@ import type { Database, Db } from '@/db/database';
 import { listPhotoFileNames } from '@/db/photoRepository';
 import { RECORD_TABLE_NAMES, RECORD_TABLES } from '@/db/tableList';
 import { countRecords, forEachRowPage } from '@/db/tableRepository';
+import {
+  createProgressTracker,
+  type ProgressListener,
+  type ProgressTracker,
+} from '@/features/transfer/progressTracker';
 import type { Clock } from '@/services/clock';
 import type { AppendBytes } from '@/services/fileStore';
 import type { PhotoStore } from '@/services/photoStore';
 
-import {
-  estimateWork,
-  trackProgress,
-  WORK_PER_PHOTO,
-  type AdvanceProgress,
-  type ProgressListener,
-} from './progress';
+import { estimateWork, WORK_PER_PHOTO } from './estimateWork';
 
 interface BackupSource {
   clock: Clock;
@@ -30,11 +29,11 @@ interface BackupSource {
   photoStore: PhotoStore;
 }
 
-async function addRecords(zip: ZipWriter, db: Db, advance: AdvanceProgress): Promise<void> {
+async function addRecords(zip: ZipWriter, db: Db, tracker: ProgressTracker): Promise<void> {
   for (const name of RECORD_TABLE_NAMES) {
     await forEachRowPage(db, RECORD_TABLES[name].table, ROWS_PER_PAGE, (rows, pageIndex) => {
       zip.addJson(getPageEntryName(name, pageIndex), rows);
-      return advance(rows.length);
+      return tracker.addWork(rows.length);
     });
   }
 }
@@ -54,15 +53,15 @@ export function writeBackup(
       rowCounts: await countRecords(db),
       missingPhotoFileNames: [],
     };
-    const advance = trackProgress(estimateWork(manifest.rowCounts), onProgress);
+    const tracker = createProgressTracker(onProgress, estimateWork(manifest.rowCounts));
     const zip = createZipWriter(append);
 
-    await addRecords(zip, db, advance);
+    await addRecords(zip, db, tracker);
     for (const fileName of new Set(await listPhotoFileNames(db))) {
       const bytes = await photoStore.readBytes(fileName);
       if (bytes) zip.addBytes(getPhotoEntryName(fileName), bytes);
       else manifest.missingPhotoFileNames.push(fileName);
-      await advance(WORK_PER_PHOTO);
+      await tracker.addWork(WORK_PER_PHOTO);
     }
     zip.addJson(MANIFEST_ENTRY_NAME, manifest);
     zip.finish();

@@ -15,9 +15,8 @@ import { listMetricEntriesInRange, listMonthsWithEntries } from '@/db/exportRepo
 import { findProfile } from '@/db/profileRepository';
 import { listShots } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
+import { createProgressTracker, type ProgressListener } from '@/features/transfer/progressTracker';
 import type { AppendBytes } from '@/services/fileStore';
-
-import { trackProgress, type ProgressListener } from './progress';
 
 /** Excel reads a file as UTF-8 only when it starts with this mark. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -43,13 +42,13 @@ export async function writeCsv(
   const encoder = new TextEncoder();
   const units = (await findProfile(db)) ?? DEFAULT_PROFILE;
   const months = await listMonthsWithEntries(db);
-  const advance = trackProgress(months.length, onProgress);
+  const tracker = createProgressTracker(onProgress, months.length);
 
   append(encoder.encode(BYTE_ORDER_MARK + CSV_COLUMNS.join(',') + LINE_BREAK));
   for (const month of months) {
     const rows = await listRows(db, getMonthRange(month), units);
     const text = unparse(rows, { columns: [...CSV_COLUMNS], header: false, newline: LINE_BREAK });
     append(encoder.encode(text + LINE_BREAK));
-    await advance(1);
+    await tracker.addWork(1);
   }
 }

@@ -2,29 +2,29 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { getTotalCount, type RecordCounts } from '@/core/import/importSummary';
-import { Banner } from '@/design/Banner';
 import { Button } from '@/design/Button';
 import { EmptyState } from '@/design/EmptyState';
 import { ListCard } from '@/design/List';
 import { navigateBack } from '@/design/navigateBack';
 import { Screen } from '@/design/Screen';
+import { FieldError } from '@/design/TextField';
 import { useFormatter } from '@/features/runtime/useAppContext';
+import { ProgressScreen } from '@/features/transfer/ProgressScreen';
+import { RecordCountList } from '@/features/transfer/RecordCountList';
 import { commonText } from '@/i18n/common';
 import { importText } from '@/i18n/import';
 
 import { ImportIntroduction, SupportedFileList } from './ImportIntroduction';
 import { ImportPreviewList } from './ImportPreviewList';
-import { ReadingCard, WritingCard } from './ImportProgressCard';
 import { ImportQuestion } from './ImportQuestion';
 import { LastImportCard } from './LastImportCard';
-import { RecordCountList } from './RecordCountList';
 import { useImportFlow, type ParsedState } from './useImportFlow';
 
 type ImportFlow = ReturnType<typeof useImportFlow>;
 
 function ChooseFileButton({ flow }: { flow: ImportFlow }) {
   const label = flow.state.step === 'start' ? importText.chooseFile : importText.chooseAnotherFile;
-  return <Button label={label} isBusy={flow.isPicking} onPress={flow.chooseFile} />;
+  return <Button label={label} onPress={flow.chooseFile} />;
 }
 
 function ParsedStep({ flow, state }: { flow: ImportFlow; state: ParsedState }) {
@@ -32,7 +32,7 @@ function ParsedStep({ flow, state }: { flow: ImportFlow; state: ParsedState }) {
   const [requiredOption] = state.preview.analysis.requiredOptions;
   if (requiredOption) {
     return (
-      <Screen title={importText.title} onBack={flow.restart}>
+      <Screen title={importText.title} onBack={flow.resetFlow}>
         <ImportQuestion
           option={requiredOption}
           onAnswer={(answer) => flow.parseFile(state.file, { ...state.answers, ...answer })}
@@ -47,7 +47,7 @@ function ParsedStep({ flow, state }: { flow: ImportFlow; state: ParsedState }) {
       <ChooseFileButton flow={flow} />
     ) : (
       <>
-        {state.hasWriteFailed && <Banner tone="danger" {...importText.preview.writeFailed} />}
+        {state.hasWriteFailed && <FieldError message={importText.preview.writeFailed} />}
         <Button
           label={importText.preview.confirm(formatter, totalCount)}
           onPress={() => flow.confirmImport(state)}
@@ -55,7 +55,7 @@ function ParsedStep({ flow, state }: { flow: ImportFlow; state: ParsedState }) {
       </>
     );
   return (
-    <Screen title={importText.title} onBack={flow.restart} isScrollable={false} footer={footer}>
+    <Screen title={importText.title} onBack={flow.resetFlow} isScrollable={false} footer={footer}>
       <ImportPreviewList state={state} onChangeAnswers={() => flow.parseFile(state.file, {})} />
     </Screen>
   );
@@ -107,13 +107,15 @@ export function ImportScreen() {
     case 'reading':
     case 'writing':
       return (
-        <Screen title={importText.title}>
-          {state.step === 'reading' ? <ReadingCard /> : <WritingCard percent={state.percent} />}
-        </Screen>
+        <ProgressScreen
+          title={importText.title}
+          heading={importText[state.step]}
+          operation={flow.operation}
+        />
       );
     case 'parsed':
       return <ParsedStep flow={flow} state={state} />;
     case 'done':
-      return <DoneStep counts={state.counts} onUndone={flow.restart} />;
+      return <DoneStep counts={state.counts} onUndone={flow.resetFlow} />;
   }
 }

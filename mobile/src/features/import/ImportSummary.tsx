@@ -12,16 +12,13 @@ import { Column, Divider } from '@/design/layout';
 import { ListCard, ListRow } from '@/design/List';
 import { spacing } from '@/design/tokens';
 import { useFormatter } from '@/features/runtime/useAppContext';
+import { RecordCountList } from '@/features/transfer/RecordCountList';
 import { importText } from '@/i18n/import';
 
 import type { ImportPreview } from './previewImport';
-import { RecordCountList } from './RecordCountList';
 import type { ImportAnswers, ParsedState } from './useImportFlow';
 
 const text = importText.preview;
-
-/** A file can have any number of columns. */
-const MAX_LISTED_COLUMN_COUNT = 20;
 
 function formatAnswers({ dateOrder, weightUnit, waterUnit }: ImportAnswers): string {
   const { questions } = importText;
@@ -72,9 +69,9 @@ interface ImportSummaryProps {
 
 /** What the file is and what importing it would add. */
 export function ImportSummary({ state, onChangeAnswers }: ImportSummaryProps) {
-  const { format, ignoredColumns } = state.preview.analysis;
+  const { analysis, customKinds } = state.preview;
+  const { format, ignoredColumns } = analysis;
   const answerText = formatAnswers(state.answers);
-  const columnNames = ignoredColumns.slice(0, MAX_LISTED_COLUMN_COUNT);
   return (
     <>
       <ListCard>
@@ -93,11 +90,8 @@ export function ImportSummary({ state, onChangeAnswers }: ImportSummaryProps) {
         )}
       </ListCard>
       <NewRecordsCard preview={state.preview} />
-      {columnNames.length > 0 && (
-        <Banner
-          message={text.ignoredColumns(columnNames, ignoredColumns.length - columnNames.length)}
-        />
-      )}
+      {customKinds.length > 0 && <Banner message={text.customKinds(customKinds)} />}
+      {ignoredColumns.length > 0 && <Banner message={text.ignoredColumns(ignoredColumns)} />}
     </>
   );
 }

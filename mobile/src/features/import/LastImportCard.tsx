@@ -24,7 +24,7 @@ export function LastImportCard({ onUndone }: { onUndone?: () => void }) {
   const today = useToday();
   const query = useRecordQuery({
     key: ['lastImport'],
-    recordKinds: ['imports'],
+    recordKinds: ['imports', 'shots', 'weights', 'metrics', 'sideEffects'],
     load: loadLastImport,
   });
 

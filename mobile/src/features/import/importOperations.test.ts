@@ -185,6 +185,16 @@ describe('undoImport', () => {
     expect((await context.database.read(findProfile))?.medication?.medicationId).toBe('zepbound');
   });
 
+  it('returns to the chosen medication when no shot remains', async () => {
+    const context = await createTestContext();
+    const expected = await context.database.read(findProfile);
+    await importFile(context, SHOTSY_CSV);
+
+    await undoLastImport(context);
+
+    expect(await context.database.read(findProfile)).toEqual(expected);
+  });
+
   it('keeps a record that was edited since', async () => {
     const context = await createTestContext();
     await importFile(context, SHOTSY_CSV);

@@ -7,8 +7,7 @@ import { listDailyTotals } from '@/db/metricRepository';
 import { listShots } from '@/db/shotRepository';
 import { listSideEffects } from '@/db/sideEffectRepository';
 import { listWeights } from '@/db/weightRepository';
-
-import type { TimeSlicer } from './timeSlicer';
+import type { ProgressTracker } from '@/features/transfer/progressTracker';
 
 /** Bounds the rows of one query, whose result is decoded without a pause. */
 const PAGE_DAY_COUNT = 180;
@@ -17,7 +16,7 @@ const PAGE_DAY_COUNT = 180;
 export async function loadNewRecords(
   db: Db,
   file: SourcedRecords,
-  timeSlicer: TimeSlicer,
+  tracker: ProgressTracker,
 ): Promise<NewRecords> {
   const stored: StoredRecords = { shots: [], sideEffects: [], metricDays: [] };
   const fileRange = getDateRange(file);
@@ -33,9 +32,9 @@ export async function loadNewRecords(
       for (const { date } of await listWeights(db, range)) {
         stored.metricDays.push({ type: 'weight', date });
       }
-      await timeSlicer.yieldIfDue();
+      await tracker.addWork(0);
       from = addDays(range.to, 1);
     }
   }
-  return timeSlicer.runTask(selectNewRecords(file, stored));
+  return tracker.runTask(selectNewRecords(file, stored));
 }

@@ -2,10 +2,11 @@ import type { DateRange } from '@/core/dates';
 import { countRecords, getDateRange, type RecordCounts } from '@/core/import/importSummary';
 import type { ImportAnalysis, ImportOptions, SkippedRow } from '@/core/import/importTypes';
 import { analyzeImportFile } from '@/core/import/parseImportFile';
+import { isStandardKind } from '@/core/records/sideEffect';
 import type { Database } from '@/db/database';
+import { createProgressTracker, type ProgressListener } from '@/features/transfer/progressTracker';
 
 import { loadNewRecords } from './loadNewRecords';
-import { createTimeSlicer } from './timeSlicer';
 
 export interface ImportPreview {
   analysis: ImportAnalysis;
@@ -13,6 +14,8 @@ export interface ImportPreview {
   counts: RecordCounts;
   dateRange: DateRange | null;
   duplicateCount: number;
+  /** The side effects outside Pennant's list. In a Shotsy file, any column of scores gives one. */
+  customKinds: string[];
   /** The file's problems, followed by its entries that Pennant already has. */
   skippedRows: SkippedRow[];
 }
@@ -22,20 +25,21 @@ export async function previewImport(
   database: Database,
   text: string,
   options: ImportOptions,
+  onProgress?: ProgressListener,
 ): Promise<ImportPreview> {
-  const timeSlicer = createTimeSlicer();
-  const analysis = await timeSlicer.runTask(analyzeImportFile(text, options));
-  const newRecords = await database.read((db) => loadNewRecords(db, analysis, timeSlicer));
+  const tracker = createProgressTracker(onProgress);
+  const analysis = await tracker.runTask(analyzeImportFile(text, options));
+  const newRecords = await database.read((db) => loadNewRecords(db, analysis, tracker));
   const duplicateRows = newRecords.duplicates
     .sort((first, second) => first.rowNumber - second.rowNumber)
-    .map(({ rowNumber, columnName, text: excerpt }): SkippedRow => {
-      return { rowNumber, columnName, text: excerpt, reason: 'already_logged' };
-    });
+    .map((source): SkippedRow => ({ ...source, reason: 'already_logged' }));
+  const kinds = new Set(newRecords.sideEffects.map(({ record }) => record.kind));
   return {
     analysis,
     counts: countRecords(newRecords),
     dateRange: getDateRange(newRecords),
     duplicateCount: duplicateRows.length,
+    customKinds: [...kinds].filter((kind) => !isStandardKind(kind)),
     skippedRows: analysis.skippedRows.concat(duplicateRows),
   };
 }

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ImportError } from '@/core/import/importError';
 import { getTotalCount, type RecordCounts } from '@/core/import/importSummary';
 import type { ImportOptions } from '@/core/import/importTypes';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useHasProfile } from '@/features/runtime/useProfile';
+import type { ProgressListener } from '@/features/transfer/progressTracker';
+import { CancellationError, useOperation } from '@/features/transfer/useOperation';
 import { getImportErrorMessage, importText } from '@/i18n/import';
 
 import { applyImport } from './importOperations';
@@ -25,90 +27,67 @@ export interface ParsedState {
 
 type ImportState =
   | { step: 'start' }
-  | { step: 'reading' }
+  | { step: 'reading' | 'writing' }
   | { step: 'failed'; message: string }
   | ParsedState
-  | { step: 'writing'; percent: number }
   | { step: 'done'; counts: RecordCounts };
 
 /** Holds the state of one import, from choosing the file to writing its records. */
 export function useImportFlow() {
   const context = useAppContext();
+  const { formatter } = context;
   const hasProfile = useHasProfile();
+  const operation = useOperation();
   const [state, setState] = useState<ImportState>({ step: 'start' });
-  const [isPicking, setIsPicking] = useState(false);
-  const isMounted = useRef(false);
 
+  // Onboarding continues at once, prefilled from the imported records.
   useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+    if (state.step === 'done' && !hasProfile) router.dismissTo('/onboarding');
+  }, [state.step, hasProfile]);
 
-  function showError(error: unknown): void {
+  function showReadError(error: unknown): void {
+    if (error instanceof CancellationError) return setState({ step: 'start' });
     const { code, rowNumber } =
       error instanceof ImportError ? error : { code: 'read_failed' as const, rowNumber: null };
-    setState({
-      step: 'failed',
-      message: getImportErrorMessage(context.formatter, code, rowNumber),
-    });
+    setState({ step: 'failed', message: getImportErrorMessage(formatter, code, rowNumber) });
   }
 
-  async function parseFile(file: ImportFile, answers: ImportAnswers): Promise<void> {
+  async function parseFile(file: ImportFile, answers: ImportAnswers, onProgress: ProgressListener) {
     setState({ step: 'reading' });
-    try {
-      const options = { ...answers, now: context.clock.now() };
-      const preview = await previewImport(context.database, file.text, options);
-      setState({ step: 'parsed', file, answers, preview, hasWriteFailed: false });
-    } catch (error) {
-      showError(error);
-    }
+    const options = { ...answers, now: context.clock.now() };
+    const preview = await previewImport(context.database, file.text, options, onProgress);
+    setState({ step: 'parsed', file, answers, preview, hasWriteFailed: false });
   }
 
-  async function chooseFile(): Promise<void> {
-    setIsPicking(true);
-    const file = await pickImportFile(context.documentPicker).catch(showError);
-    setIsPicking(false);
-    if (file) await parseFile(file, {});
+  async function chooseFile(onProgress: ProgressListener): Promise<void> {
+    const file = await pickImportFile(context.documentPicker);
+    if (file) await parseFile(file, {}, onProgress);
   }
 
-  function finishImport(counts: RecordCounts): void {
-    if (hasProfile && isMounted.current) {
-      context.haptics.playSuccess();
-      return setState({ step: 'done', counts });
-    }
-    context.showToast({
-      message: importText.done.message(context.formatter, getTotalCount(counts)),
-    });
-    // Onboarding continues at once, prefilled from the imported records.
-    if (isMounted.current) router.dismissTo('/onboarding');
-  }
-
-  async function confirmImport(parsedState: ParsedState): Promise<void> {
-    let shownPercent = 0;
-    function showProgress(fraction: number): void {
-      const percent = Math.floor(fraction * 100);
-      if (percent === shownPercent) return;
-      shownPercent = percent;
-      setState({ step: 'writing', percent });
-    }
-
-    setState({ step: 'writing', percent: 0 });
+  async function writeRecords(parsedState: ParsedState, onProgress: ProgressListener) {
+    setState({ step: 'writing' });
     const { file, preview } = parsedState;
-    const request = { fileName: file.name, records: preview.analysis, onProgress: showProgress };
-    const counts = await applyImport(context, request).catch(() => null);
-    if (counts) finishImport(counts);
-    else if (isMounted.current) setState({ ...parsedState, hasWriteFailed: true });
-    else context.showToast({ message: importText.preview.writeFailed.title, tone: 'error' });
+    try {
+      const request = { fileName: file.name, records: preview.analysis, onProgress };
+      const counts = await applyImport(context, request);
+      const message = importText.done.message(formatter, getTotalCount(counts));
+      if (hasProfile) context.haptics.playSuccess();
+      else context.showToast({ message });
+      setState({ step: 'done', counts });
+    } catch (error) {
+      setState({ ...parsedState, hasWriteFailed: !(error instanceof CancellationError) });
+    }
   }
 
+  const { runExclusively } = operation;
   return {
     state,
-    isPicking,
-    chooseFile: () => void chooseFile(),
-    parseFile: (file: ImportFile, answers: ImportAnswers) => void parseFile(file, answers),
-    confirmImport: (parsedState: ParsedState) => void confirmImport(parsedState),
-    restart: () => setState({ step: 'start' }),
+    operation,
+    chooseFile: () => runExclusively((onProgress) => chooseFile(onProgress).catch(showReadError)),
+    parseFile: (file: ImportFile, answers: ImportAnswers) =>
+      runExclusively((onProgress) => parseFile(file, answers, onProgress).catch(showReadError)),
+    confirmImport: (parsedState: ParsedState) =>
+      runExclusively((onProgress) => writeRecords(parsedState, onProgress)),
+    resetFlow: () => setState({ step: 'start' }),
   };
 }

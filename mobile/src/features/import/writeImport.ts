@@ -8,15 +8,14 @@ import { metricTable } from '@/db/schema/metrics';
 import { shotTable } from '@/db/schema/shots';
 import { sideEffectTable } from '@/db/schema/sideEffects';
 import type { AppContext } from '@/features/runtime/appContext';
+import { createProgressTracker, type ProgressListener } from '@/features/transfer/progressTracker';
 
 import { loadNewRecords } from './loadNewRecords';
-import { createTimeSlicer } from './timeSlicer';
 
 export interface ImportRequest {
   fileName: string;
   records: SourcedRecords;
-  /** Receives the written share of the records, from 0 through 1. */
-  onProgress: (fraction: number) => void;
+  onProgress: ProgressListener;
 }
 
 /** Building one statement for this many rows fits in a time slice. */
@@ -31,8 +30,7 @@ export function writeImport(
   { fileName, records, onProgress }: ImportRequest,
 ): Promise<RecordCounts> {
   return database.write(async (db) => {
-    const timeSlicer = createTimeSlicer();
-    const newRecords = await loadNewRecords(db, records, timeSlicer);
+    const newRecords = await loadNewRecords(db, records, createProgressTracker());
     const counts = countRecords(newRecords);
     const totalCount = getTotalCount(counts);
     if (totalCount === 0) return counts;
@@ -40,7 +38,7 @@ export function writeImport(
     const importId = idGenerator.createId();
     const importedAt = clock.now().getTime();
     const createIdentity = () => ({ id: idGenerator.createId(), importId });
-    let writtenCount = 0;
+    const tracker = createProgressTracker(onProgress, totalCount);
 
     async function insertDrafts<Table extends SQLiteTable, Draft>(
       table: Table,
@@ -50,9 +48,7 @@ export function writeImport(
       for (let offset = 0; offset < drafts.length; offset += BATCH_SIZE) {
         const rows = drafts.slice(offset, offset + BATCH_SIZE).map(({ record }) => toRow(record));
         await insertRows(db, table, rows);
-        writtenCount += rows.length;
-        onProgress(writtenCount / totalCount);
-        await timeSlicer.yieldIfDue();
+        await tracker.addWork(rows.length);
       }
     }
 

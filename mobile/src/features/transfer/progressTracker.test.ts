@@ -1,6 +1,6 @@
 import type { Task } from '@/core/import/task';
 
-import { createTimeSlicer } from './timeSlicer';
+import { createProgressTracker } from './progressTracker';
 
 afterEach(() => jest.useRealTimers());
 
@@ -15,7 +15,18 @@ it('lets a timer run between the steps of a long task', async () => {
   }
   setTimeout(() => events.push('timer'), 0);
 
-  await Promise.all([createTimeSlicer().runTask(runSlowSteps()), jest.runAllTimersAsync()]);
+  await Promise.all([createProgressTracker().runTask(runSlowSteps()), jest.runAllTimersAsync()]);
 
   expect(events).toEqual(['first step', 'timer', 'second step']);
+});
+
+it('stops a task when the listener throws', async () => {
+  function* runForever(): Task<void> {
+    for (;;) yield;
+  }
+  const tracker = createProgressTracker(() => {
+    throw new Error('cancelled');
+  });
+
+  await expect(tracker.runTask(runForever())).rejects.toThrow('cancelled');
 });
