@@ -50,7 +50,7 @@ export function Chip({
       ]}
     >
       {ChipIcon && <ChipIcon color={contentColor} size={17} />}
-      <AppText variant="bodyStrong" color={contentColor} style={styles.label}>
+      <AppText variant="bodyStrong" color={contentColor} align="center" style={styles.label}>
         {label}
       </AppText>
     </Touchable>
