@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createNodeConnection, openTestDatabase } from '@dev/testing/nodeConnection';
 import { buildShot } from '@dev/testing/records';
 
@@ -55,4 +57,28 @@ it('keeps a concurrent write when another transaction rolls back', async () => {
 
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
   expect(await database.read(countShots)).toBe(1);
+});
+
+it('starts a read while an earlier read is in progress', async () => {
+  const database = await openTestDatabase();
+  const events: string[] = [];
+
+  await Promise.all([
+    database.read((db) => countShots(db).then(() => events.push('first read ended'))),
+    database.read(async () => events.push('second read started')),
+  ]);
+
+  expect(events).toEqual(['second read started', 'first read ended']);
+});
+
+it('runs a write after each earlier read and before each later read', async () => {
+  const database = await openTestDatabase();
+
+  const [countBefore, , countAfter] = await Promise.all([
+    database.read((db) => setImmediate().then(() => countShots(db))),
+    database.write((db) => upsertShot(db, buildShot('2027-01-11'))),
+    database.read(countShots),
+  ]);
+
+  expect([countBefore, countAfter]).toEqual([0, 1]);
 });

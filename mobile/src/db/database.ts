@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from './connection';
@@ -9,8 +9,9 @@ import { runInTransaction } from './transaction';
 export type Db = SqliteRemoteDatabase;
 
 /**
- * Serializes tasks on the one connection, since a statement issued during another task's
- * transaction would join it. A task must not call `read` or `write` again: that deadlocks.
+ * Tasks start in call order on one connection. Reads overlap each other, but a write runs alone,
+ * since a statement issued during its transaction would join it. A task must not call `read` or
+ * `write` again: that can deadlock.
  */
 export interface Database {
   read<Result>(task: (db: Db) => Promise<Result>): Promise<Result>;
@@ -20,11 +21,12 @@ export interface Database {
   compact(): Promise<void>;
 }
 
+const MAX_CONCURRENT_READS = 16;
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await connection.execute('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   await applyMigrations(connection);
 
-  const mutex = new Mutex();
   const db = drizzle(
     async (sql, parameters: SqlValue[], method) => {
       const rows = await connection.query(sql, parameters);
@@ -36,10 +38,15 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     { casing: 'snake_case' },
   );
 
+  // A read holds one permit, and any other task holds all of them.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  function runAlone<Result>(task: () => Promise<Result>): Promise<Result> {
+    return semaphore.runExclusive(task, MAX_CONCURRENT_READS);
+  }
+
   return {
-    read: (task) => mutex.runExclusive(() => task(db)),
-    write: (task) => mutex.runExclusive(() => runInTransaction(connection, () => task(db))),
-    compact: () =>
-      mutex.runExclusive(() => connection.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    read: (task) => semaphore.runExclusive(() => task(db)),
+    write: (task) => runAlone(() => runInTransaction(connection, () => task(db))),
+    compact: () => runAlone(() => connection.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }
