@@ -22,7 +22,7 @@ test('supply, from empty to a pen and a box', async ({ page }) => {
   await clickButton(page, 'Add supply');
   await page.getByRole('radio', { name: 'Single doses' }).click();
   await clickButton(page, 'Save');
-  await expect(page.getByText('7 shots left')).toBeVisible();
+  await expect(page.getByText('7 shots left').filter({ visible: true })).toBeVisible();
   await captureScreen(page, 'supply');
 });
 

@@ -1,21 +1,13 @@
-import { buildProfile, buildShot } from '@dev/testing/records';
+import { buildDateSeries, buildSchedule } from '@dev/testing/schedules';
 
-import { addDays } from './dates';
 import { computeOnTimeRate } from './onTimeRate';
 import type { Profile } from './records/profile';
-import { computeSchedule } from './schedule';
 
 const SUNDAY = '2026-11-01';
 
 function computeRateForGaps(gaps: number[], overrides: Partial<Profile> = {}) {
-  const doseDates = [SUNDAY];
-  for (const gap of gaps) doseDates.push(addDays(doseDates.at(-1) ?? SUNDAY, gap));
-  const schedule = computeSchedule({
-    profile: buildProfile({ scheduleMode: 'fixed_interval', ...overrides }),
-    shots: [buildShot(SUNDAY)],
-    skippedDoses: [],
-  });
-  return schedule && computeOnTimeRate(schedule, doseDates);
+  const schedule = buildSchedule([SUNDAY], { scheduleMode: 'fixed_interval', ...overrides });
+  return computeOnTimeRate(schedule, buildDateSeries(SUNDAY, gaps));
 }
 
 describe('computeOnTimeRate', () => {

@@ -1,6 +1,9 @@
+import fc from 'fast-check';
+
 import { buildDateSeries, buildSchedule, type ScheduleOptions } from '@dev/testing/schedules';
 import { setTimeZone, TIME_ZONES } from '@dev/testing/timeZones';
 
+import { addDays, countDaysBetween } from './dates';
 import { getDoseStatus, listDueDates } from './schedule';
 
 // 2027-01-04 is a Monday.
@@ -77,6 +80,30 @@ describe.each(TIME_ZONES)('fixed weekdays in %s', (timeZone) => {
     const options = { ...MONDAYS, medicationId: 'compounded_semaglutide' };
     expect(buildSchedule(['2027-01-10'], options).nextDate).toBe('2027-01-18');
   });
+});
+
+it('keeps one fixed weekday per dose while each is taken up to 3 days early or late', () => {
+  const offsetsArbitrary = fc.array(fc.integer({ min: -3, max: 3 }), {
+    minLength: 1,
+    maxLength: 12,
+  });
+
+  fc.assert(
+    fc.property(offsetsArbitrary, (offsets) => {
+      const shotDates = [0, ...offsets].map((offset, week) =>
+        addDays('2027-01-04', week * 7 + offset),
+      );
+      const gaps = shotDates
+        .slice(1)
+        .map((date, index) => countDaysBetween(shotDates[index] ?? date, date));
+      fc.pre(gaps.every((gap) => gap >= 3));
+
+      expect(buildSchedule(shotDates, MONDAYS).nextDate).toBe(
+        addDays('2027-01-04', shotDates.length * 7),
+      );
+    }),
+    { seed: 20270111 },
+  );
 });
 
 describe('a moved dose', () => {

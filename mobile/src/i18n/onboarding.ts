@@ -38,6 +38,7 @@ export const onboardingText = {
     subtitle: 'Pennant asks to send notifications so that it can tell you when a dose is due.',
     notStartedSubtitle:
       'Reminders begin after you log your first dose. Until then, Pennant stays quiet.',
+    example: (time: string) => `Example · ${time}`,
     time: 'Remind me at',
     discreet: {
       title: 'Discreet by default',

@@ -23,8 +23,8 @@ export const shotsText = {
   saved: (form: MedicationForm) => `${capitalizeText(doseNouns[form])} saved`,
   deleted: (form: MedicationForm) => `${capitalizeText(doseNouns[form])} deleted`,
   doseChanged: (dose: string) => `Your current dose is now ${dose}`,
-  medicationChanged: (name: string, dose: string) =>
-    `Your current medication is now ${name}, ${dose}`,
+  medicationChanged: (name: string, dose: string, isScheduleReset: boolean) =>
+    `Your current medication is now ${name}, ${dose}${isScheduleReset ? '. Your schedule was reset, so check it.' : ''}`,
   followFailed: 'Your current medication couldn’t be updated. Check it in Settings.',
   adopt: (name: string) => ({
     title: `Make ${name} your current medication?`,

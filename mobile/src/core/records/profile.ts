@@ -98,6 +98,12 @@ export function getFrequencyDays(medication: MedicationChoice, profile: Profile)
     : getPresetIntervalDays(medication);
 }
 
+/** Whether the schedule differs from the one that choosing the current medication presets. */
+export function hasCustomSchedule({ medication, scheduleMode, intervalDays }: Profile): boolean {
+  if (!medication) return false;
+  return scheduleMode !== 'history' || intervalDays !== getPresetIntervalDays(medication);
+}
+
 /** Sets `intervalDays` and clears a reminder lead that no longer fits inside it. */
 export function applyInterval(profile: Profile, intervalDays: number): Profile {
   const isLeadValid = profile.reminderLeadHours <= getMaxLeadHours(intervalDays);

@@ -8,8 +8,8 @@ import { Logo } from '@/design/Logo';
 import { radius, spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { useFormatter } from '@/features/runtime/useAppContext';
-import { commonText } from '@/i18n/common';
 import { doseNouns } from '@/i18n/names';
+import { onboardingText } from '@/i18n/onboarding';
 import { remindersText } from '@/i18n/reminders';
 
 const text = remindersText.notification;
@@ -24,7 +24,7 @@ export function ReminderPreview({ form, time }: { form: MedicationForm; time: Cl
         <Logo size={26} />
       </View>
       <Column fill>
-        <Caption>{`${commonText.appName} · ${formatClockTime(time)}`}</Caption>
+        <Caption>{onboardingText.reminders.example(formatClockTime(time))}</Caption>
         <AppText variant="bodyStrong">{text.dueTitle(doseNouns[form], text.today)}</AppText>
         <Caption>{text.dueBody}</Caption>
       </Column>

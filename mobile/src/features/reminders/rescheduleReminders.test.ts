@@ -81,10 +81,8 @@ describe('once a label’s restart rule applies', () => {
       seed: (db) => insertSkippedDose(db, buildSkippedDose('2027-01-07', 'wegovy')),
     });
 
-    expect(notifier.scheduled[0]).toMatchObject({
-      id: 'later_due:2027-01-14',
-      body: expect.stringMatching(/Call your provider before your next dose/),
-    });
+    expect(notifier.scheduled[0]?.id).toBe('later_due:2027-01-14');
+    expect(notifier.scheduled[0]?.body).toMatch(/Call your provider before your next dose/);
   });
 
   it('points to the provider from the fourth day without Saxenda', async () => {

@@ -62,7 +62,7 @@ function MoveDoseForm({ schedule }: { schedule: Schedule }) {
         <ChipGroup
           {...fieldProps}
           options={shortcuts}
-          chipStyle={{ flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.sm }}
+          chipStyle={{ flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm }}
         />
       </Card>
       <ListCard>

@@ -98,7 +98,7 @@ export function BodyDiagram(props: BodyDiagramProps) {
 }
 
 const styles = StyleSheet.create({
-  diagram: { width: WIDTH, height: HEIGHT },
+  diagram: { width: WIDTH, height: HEIGHT, alignSelf: 'flex-end' },
   side: { position: 'absolute', top: 22 },
   touchArea: {
     position: 'absolute',

@@ -14,7 +14,8 @@ export function ShotRow({ shot, showsDate = false }: { shot: Shot; showsDate?: b
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
   const name = getMedicationName(shot);
-  const time = formatTime(shot.takenAt, shot.utcOffsetMinutes);
+  // A no-break space keeps AM or PM on the line of its time.
+  const time = formatTime(shot.takenAt, shot.utcOffsetMinutes).replace(' ', '\u00A0');
   const siteParts = shot.site === 'none' ? [] : [siteNames[shot.site]];
   const subtitle = showsDate
     ? [`${name} · ${time}`, ...siteParts].join('\n')

@@ -5,7 +5,7 @@ import {
   restoreChoice,
 } from '@/core/currentMedication';
 import { getMedicationName, isSameMedication } from '@/core/records/medication';
-import { isCurrentMedication, type Profile } from '@/core/records/profile';
+import { hasCustomSchedule, isCurrentMedication, type Profile } from '@/core/records/profile';
 import type { Shot } from '@/core/records/shot';
 import { findNewestTreatmentShot } from '@/db/medicationShotRepository';
 import { findProfile } from '@/db/profileRepository';
@@ -33,7 +33,7 @@ async function changeMedication(
   const dose = context.formatter.formatDose(doseMg);
   const message = isUnchangedMedication
     ? shotsText.doseChanged(dose)
-    : shotsText.medicationChanged(getMedicationName(medication), dose);
+    : shotsText.medicationChanged(getMedicationName(medication), dose, hasCustomSchedule(profile));
   context.showToast({ message, tone: 'info', channel: TOAST_CHANNEL });
 }
 

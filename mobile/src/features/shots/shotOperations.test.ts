@@ -60,3 +60,11 @@ describe('correcting a dose behind a declined one-off shot', () => {
     expect((await correctDose()).requestConfirmation).toHaveBeenCalledTimes(1);
   });
 });
+
+it('says that a shot of another medication has reset a custom schedule', async () => {
+  const context = await createTestContext({ profile: buildProfile({ intervalDays: 14 }) });
+
+  await saveShot(context, buildShot('2027-01-11', { medicationId: 'mounjaro' }));
+
+  expect(context.toastStore.getState().toasts[0]?.message).toMatch(/schedule was reset/);
+});
