@@ -57,8 +57,9 @@ export const importText = {
       lb: 'Pounds',
     },
     waterUnit: {
-      title: 'Ounces or milliliters?',
+      title: 'Which unit is the water in?',
       ml: 'Milliliters',
+      l: 'Liters',
       oz: 'Fluid ounces',
     },
     dateOrder: {
@@ -78,7 +79,6 @@ export const importText = {
   preview: {
     readyLabel: 'Ready to add',
     entryCount: formatEntryCount,
-    dateRange: (from: string, to: string) => (from === to ? from : `${from} – ${to}`),
     confirm: (formatter: Formatter, count: number) =>
       `Import ${formatEntryCount(formatter, count)}`,
     nothingNew: { title: 'Nothing new to add', message: 'Pennant already has these entries.' },
@@ -88,7 +88,8 @@ export const importText = {
     },
     duplicates: (formatter: Formatter, count: number) =>
       `Pennant already has ${formatEntryCount(formatter, count)} from this file. What you have stays as it is.`,
-    customKinds: (names: string[]) => `Added as your own side effects: ${formatNameList(names)}.`,
+    customKinds: (names: string[]) =>
+      `Will be added as your own side effects: ${formatNameList(names)}.`,
     ignoredColumns: (names: string[]) => `Columns that aren’t imported: ${formatNameList(names)}.`,
     skippedDetail: (source: ValueSource) =>
       source.text === '' ? formatLocation(source) : `${formatLocation(source)} · “${source.text}”`,

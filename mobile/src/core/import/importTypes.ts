@@ -10,7 +10,7 @@ export type DateOrder = 'day_first' | 'month_first';
 export interface ImportOptions {
   now: Date;
   weightUnit?: 'kg' | 'lb';
-  waterUnit?: WaterUnit;
+  waterUnit?: WaterUnit | 'l';
   dateOrder?: DateOrder;
 }
 

@@ -35,7 +35,7 @@ export function ImportPreviewList({ state, onChangeAnswers }: ImportPreviewListP
           styles.row,
           index === 0 && styles.firstRow,
           isLast && styles.lastRow,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
         <Column accessible style={styles.rowContent}>
@@ -69,8 +69,12 @@ export function ImportPreviewList({ state, onChangeAnswers }: ImportPreviewListP
 const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { paddingBottom: spacing.gap },
-  row: { paddingHorizontal: spacing.md },
-  firstRow: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  lastRow: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  row: { paddingHorizontal: spacing.md, borderLeftWidth: 1, borderRightWidth: 1 },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
   rowContent: { paddingVertical: spacing.gap },
 });

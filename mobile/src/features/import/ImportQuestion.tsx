@@ -41,7 +41,7 @@ function listChoices({ name, example }: RequiredOption, { formatDate }: Formatte
     }));
   }
   if (name === 'waterUnit') {
-    return (['oz', 'ml'] as const).map((waterUnit) => ({
+    return (['oz', 'ml', 'l'] as const).map((waterUnit) => ({
       answer: { waterUnit },
       title: text.waterUnit[waterUnit],
       subtitle: `${example.text} ${waterUnit}`,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ALL_DATES } from '@/core/dates';
+import { listDailyTotals } from '@/db/metricRepository';
 import { findProfile } from '@/db/profileRepository';
 import { countShots } from '@/db/shotRepository';
 import { listWeights } from '@/db/weightRepository';
@@ -26,7 +27,7 @@ it('previews the counts and the date range without writing', async () => {
   const app = await openPreview(SHOTSY_CSV);
 
   expect(screen.getByText('9 entries')).toBeOnTheScreen();
-  expect(screen.getByText('Jun 4, 2026 – Jun 18, 2026')).toBeOnTheScreen();
+  expect(screen.getByText('Jun 4 – Jun 18, 2026')).toBeOnTheScreen();
   expect(await app.database.read(countShots)).toBe(0);
 });
 
@@ -76,7 +77,7 @@ it('stores nothing and returns to the preview when the import is cancelled', asy
 it('names the columns that become custom side effects', async () => {
   await openPreview('Date,Shot,Nausea,Sleep\n2026-06-04,,4,7');
 
-  expect(screen.getByText('Added as your own side effects: Sleep.')).toBeOnTheScreen();
+  expect(screen.getByText('Will be added as your own side effects: Sleep.')).toBeOnTheScreen();
 });
 
 it('asks each question with an example and applies the answers', async () => {
@@ -90,6 +91,16 @@ it('asks each question with an example and applies the answers', async () => {
 
   const [weight] = await app.database.read((db) => listWeights(db, ALL_DATES));
   expect(weight).toEqual({ date: '2026-06-02', weightKg: 190.4 * 0.45359237 });
+});
+
+it('offers liters for water without a unit', async () => {
+  const app = await openPreview('Date;Shot;Water\n2026-06-04;;1,5');
+
+  await press(/^Liters/);
+  await press('Import 1 entry');
+
+  const totals = await app.database.read((db) => listDailyTotals(db, ALL_DATES));
+  expect(totals).toMatchObject([{ type: 'water', total: 1500 }]);
 });
 
 it('lets the answers be changed from the preview', async () => {

@@ -11,7 +11,7 @@ import { EmptyState } from '@/design/EmptyState';
 import { Column, Divider } from '@/design/layout';
 import { ListCard, ListRow } from '@/design/List';
 import { spacing } from '@/design/tokens';
-import { useFormatter } from '@/features/runtime/useAppContext';
+import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { RecordCountList } from '@/features/transfer/RecordCountList';
 import { importText } from '@/i18n/import';
 
@@ -34,6 +34,7 @@ function formatAnswers({ dateOrder, weightUnit, waterUnit }: ImportAnswers): str
 function NewRecordsCard({ preview }: { preview: ImportPreview }) {
   const { counts, dateRange, duplicateCount, skippedRows } = preview;
   const formatter = useFormatter();
+  const today = useToday();
   if (!dateRange) {
     return duplicateCount > 0 ? (
       <EmptyState icon={CircleCheck} accent="green" {...text.nothingNew} />
@@ -41,15 +42,13 @@ function NewRecordsCard({ preview }: { preview: ImportPreview }) {
       <EmptyState icon={FileSearch} accent="amber" {...text.nothingReadable} />
     );
   }
-  const from = formatter.formatDate(dateRange.from, 'monthDayYear');
-  const to = formatter.formatDate(dateRange.to, 'monthDayYear');
   return (
     <>
       <Card style={styles.card}>
         <Column accessible style={styles.total}>
           <Caption>{text.readyLabel}</Caption>
           <AppText variant="display">{text.entryCount(formatter, getTotalCount(counts))}</AppText>
-          <AppText tone="mutedText">{text.dateRange(from, to)}</AppText>
+          <AppText tone="mutedText">{formatter.formatDateRange(dateRange, today)}</AppText>
           {skippedRows.length > 0 && (
             <Caption>{text.skippedNotice(formatter.formatNumber(skippedRows.length))}</Caption>
           )}
