@@ -29,11 +29,10 @@ export const plusText = {
       'Your plan has ended, or the store can’t confirm it. Everything you logged is still here, and logging stays free.',
   },
   subscription: {
-    free: 'You’re on the free plan. Logging is always free.',
+    free: 'You’re on the free plan',
     activeUntil: (date: string) => `Renews or ends on ${date}`,
-    trialUntil: (date: string) => `Trial ends on ${date}`,
-    unconfirmed: (date: string) =>
-      `The store can’t be reached right now. Plus stays on until ${date}.`,
+    trialUntil: (date: string) => `Free until ${date}, then paid unless cancelled`,
+    unconfirmed: (date: string) => `Can’t reach the store. Plus stays on until ${date}.`,
     manage: 'Manage or cancel',
     restore: 'Restore purchase',
     linkFailed: 'Couldn’t open the store. You can manage Plus in your phone’s store app.',

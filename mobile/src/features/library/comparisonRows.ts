@@ -30,7 +30,7 @@ export function listFactRows({ formatDose, formatNumber }: Formatter): Compariso
     createRow(
       fields.conditions,
       ({ conditions }) =>
-        conditions.map((condition) => libraryText.conditionNames[condition]).join('\n') ||
+        conditions.map((condition) => libraryText.conditionNames[condition]).join(', ') ||
         text.none,
     ),
     createRow(fields.doseRange, ({ doseStepsMg, maxDoseMg }) =>
