@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { STANDARD_SIDE_EFFECT_KINDS } from '@/core/records/sideEffect';
+import { buildMedication, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
+
 import { clickButton, openApp } from '../support/app';
 
 const DAILY_LIMIT = 30;
@@ -17,6 +20,26 @@ test('a trial unlocks insights up to the server’s daily limit', async ({ page 
   }
 
   await expect(page.getByText(/reached the daily limit.*You can ask again after/)).toBeVisible();
+});
+
+test('the server accepts a request with “Other”, a dose dated tomorrow and over 100 side effects', async ({
+  page,
+}) => {
+  const medication = { ...buildMedication('other'), customName: 'Victoza' };
+  const history = {
+    profile: buildProfile({ medication, doseMg: 50 }),
+    shots: [buildShot('2040-01-02', { ...medication, doseMg: 50 })],
+    sideEffects: [...STANDARD_SIDE_EFFECT_KINDS, 'Hiccups'].flatMap((kind) =>
+      Array.from({ length: 9 }, () => buildSideEffect('2039-12-19', { kind })),
+    ),
+  };
+  await openApp(page, '/insights', { history, plan: 'yearly', now: '2040-01-01T23:30' });
+
+  await expect(page.getByText(/50 mg, today, and 100 side effects/)).toBeVisible();
+  await clickButton(page, 'Get insight');
+  await clickButton(page, 'Agree and send');
+
+  await expect(page.getByText(/Written by AI/)).toBeVisible();
 });
 
 test('the library refreshes a stale label from the server', async ({ page }) => {

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { clickButton, openApp } from '../support/app';
+import { buildProfile, buildSideEffect } from '@dev/testing/records';
+
+import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test('an insight and its history', async ({ page }) => {
@@ -49,4 +51,19 @@ test('insight failures', async ({ page, context }) => {
   await page.route('**/insights', () => undefined);
   await clickButton(page, 'Try again');
   await captureScreen(page, 'insights-writing');
+});
+
+test('the urgent banner and an empty history', async ({ page }) => {
+  const sideEffects = [buildSideEffect('2027-01-10', { kind: 'vomiting', severity: 4 })];
+  const history = { profile: buildProfile(), sideEffects };
+  await openApp(page, '/insights', { history, plan: 'yearly', now: FIXED_NOW });
+  await captureScreen(page, 'insights-urgent');
+  await clickButton(page, 'Past answers');
+  await captureScreen(page, 'insights-history-empty');
+});
+
+test('insights that cannot load', async ({ page }) => {
+  const failingSql = 'from "insight_logs"';
+  await openApp(page, '/insights', { history: 'newUser', plan: 'yearly', failingSql });
+  await captureScreen(page, 'insights-load-error');
 });

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import type { FakeBillingState } from '@dev/fakeBilling';
+import { buildMedication, buildProfile } from '@dev/testing/records';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -12,6 +13,11 @@ function setBillingControls(page: Page, changes: Partial<FakeBillingState>): Pro
   );
 }
 
+/** The app asks the store again each time that it returns to the foreground. */
+function dispatchForegroundEvent(page: Page): Promise<boolean> {
+  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 test('Learn, the paywall and the safety screen', async ({ page }) => {
   await openApp(page, '/learn', { history: 'sixMonths', now: FIXED_NOW });
   await captureScreen(page, 'learn');
@@ -21,6 +27,8 @@ test('Learn, the paywall and the safety screen', async ({ page }) => {
 
   await clickButton(page, /^Research library/);
   await captureScreen(page, 'paywall');
+  await clickButton(page, 'Restore');
+  await captureScreen(page, 'paywall-nothing-to-restore');
   await clickButton(page, 'Close');
 
   await setBillingControls(page, { isTrialEligible: false, purchaseOutcome: 'error' });
@@ -30,6 +38,9 @@ test('Learn, the paywall and the safety screen', async ({ page }) => {
   await setBillingControls(page, { purchaseOutcome: 'pending' });
   await clickButton(page, 'Subscribe');
   await captureScreen(page, 'paywall-pending');
+  await setBillingControls(page, { purchaseOutcome: 'cancelled' });
+  await clickButton(page, 'Subscribe');
+  await captureScreen(page, 'paywall-cancelled');
   await clickButton(page, 'Close');
 
   await setBillingControls(page, { isStoreReachable: false });
@@ -39,10 +50,29 @@ test('Learn, the paywall and the safety screen', async ({ page }) => {
 
 test('a lapsed subscription', async ({ page }) => {
   await openApp(page, '/library', { history: 'newUser', plan: 'monthly', now: FIXED_NOW });
-  await page.evaluate(() => {
-    globalThis.pennantServices?.billing.expireEntitlement();
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await page.evaluate(() => globalThis.pennantServices?.billing.expireEntitlement());
+  await dispatchForegroundEvent(page);
   await expect(page.getByText('Plus isn’t active')).toBeVisible();
   await captureScreen(page, 'plus-lapsed');
 });
+
+test('the plan in Settings', async ({ page }) => {
+  await openApp(page, '/settings', { history: 'newUser', plan: 'trial', now: FIXED_NOW });
+  await captureScreen(page, 'settings-trial');
+
+  await setBillingControls(page, { isStoreReachable: false });
+  await dispatchForegroundEvent(page);
+  await expect(page.getByText(/Plus stays on until/)).toBeVisible();
+  await captureScreen(page, 'settings-grace-period');
+});
+
+for (const [name, medication] of Object.entries({
+  'not-started': null,
+  compounded: buildMedication('compounded_semaglutide'),
+})) {
+  test(`the safety screen: ${name}`, async ({ page }) => {
+    const profile = buildProfile({ medication, doseMg: medication && 1 });
+    await openApp(page, '/safety', { history: { profile } });
+    await captureScreen(page, `safety-${name}`);
+  });
+}
