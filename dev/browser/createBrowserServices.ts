@@ -55,6 +55,7 @@ export function createBrowserServices(apiBaseUrl: string, options: LaunchOptions
     locale: readDeviceLocale(),
     DateTimePicker: BrowserDateTimePicker,
     apiClient: createApiClient({ baseUrl: apiBaseUrl, fetch: (request) => fetch(request) }),
+    appearance: { setTheme() {} },
     authenticator: createFakeAuthenticator(),
     billing,
     clock,

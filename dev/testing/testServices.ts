@@ -57,6 +57,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     locale: options.locale ?? US_LOCALE,
     DateTimePicker: (): null => null,
     apiClient: createApiClient(server),
+    appearance: { setTheme() {} },
     authenticator: createFakeAuthenticator(),
     billing: createFakeBilling(clock),
     clock,
