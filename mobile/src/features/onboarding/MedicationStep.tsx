@@ -1,7 +1,8 @@
-import { Button } from '@/design/Button';
+import { Button, TextButton } from '@/design/Button';
 import { selectMedication } from '@/features/medication/medicationInput';
 import { MedicationList } from '@/features/medication/MedicationList';
 import { changeRegimenMedication } from '@/features/medication/regimen';
+import { commonText } from '@/i18n/common';
 import { onboardingText } from '@/i18n/onboarding';
 
 import { StepScreen, type StepProps } from './StepScreen';
@@ -20,14 +21,20 @@ export function MedicationStep({ position, values, onChange, onNext }: StepProps
     onNext();
   }
 
+  const { medicationId: selectedId } = values.medication;
+  const footer =
+    selectedId === '' ? (
+      <Button label={notStarted} variant="secondary" onPress={skipMedication} />
+    ) : (
+      <>
+        <Button label={commonText.continue} onPress={() => chooseMedication(selectedId)} />
+        <TextButton label={notStarted} onPress={skipMedication} />
+      </>
+    );
+
   return (
-    <StepScreen
-      position={position}
-      title={title}
-      subtitle={subtitle}
-      footer={<Button label={notStarted} variant="secondary" onPress={skipMedication} />}
-    >
-      <MedicationList selectedId={values.medication.medicationId} onSelect={chooseMedication} />
+    <StepScreen position={position} title={title} subtitle={subtitle} footer={footer}>
+      <MedicationList selectedId={selectedId} onSelect={chooseMedication} />
     </StepScreen>
   );
 }

@@ -139,3 +139,11 @@ it('warns of an interval inside the label’s minimum gap', async () => {
 
   expect(screen.getByText(/at least 3 days between doses/)).toBeOnTheScreen();
 });
+
+it('offers Continue when an import has already chosen the medication', async () => {
+  await startOnboarding({ shots: [buildShot('2027-01-04')] });
+
+  await press('Continue');
+
+  expect(screen.getByText('Your current dose')).toBeOnTheScreen();
+});
