@@ -2,7 +2,7 @@ import type { SqlConnection } from './connection';
 import initialMigration from './migrations/0000_initial.sql';
 import { runInTransaction } from './transaction';
 
-/** Append only: `PRAGMA user_version` is the number of entries that a database has applied. */
+/** Append only: `PRAGMA user_version` is the count of entries that a database has applied. */
 export const MIGRATIONS: readonly string[] = [initialMigration];
 
 export class NewerDatabaseError extends Error {
