@@ -12,7 +12,7 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Applies each pending migration and its version number in one transaction. */
+/** Applies each pending migration, together with its version number, in one transaction. */
 export async function applyMigrations(
   connection: SqlConnection,
   migrations: readonly string[] = MIGRATIONS,
