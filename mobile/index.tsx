@@ -3,8 +3,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { Root } from '@/Root';
 import { createPhoneServices } from '@/services/createPhoneServices';
+import { reloadOnTimeZoneChange } from '@/services/reloadOnTimeZoneChange';
 
 void preventAutoHideAsync();
+reloadOnTimeZoneChange();
 
 const services = createPhoneServices(process.env.EXPO_PUBLIC_API_URL);
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createApiClient } from './apiClient';
+import { createAppearance } from './appearance';
 import { createAuthenticator } from './authenticator';
 import { createBilling } from './billing';
 import { createClock } from './clock';
@@ -30,6 +31,7 @@ export function createPhoneServices(apiBaseUrl: string | undefined): Services {
     locale: readDeviceLocale(),
     DateTimePicker: NativeDateTimePicker,
     apiClient: createApiClient({ baseUrl: apiBaseUrl, fetch }),
+    appearance: createAppearance(),
     authenticator: createAuthenticator(),
     billing: createBilling(Platform.OS),
     clock: createClock(),

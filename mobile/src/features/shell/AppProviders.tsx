@@ -11,7 +11,7 @@ import { themes, type ColorScheme } from '@/design/theme';
 import { ThemeContext } from '@/design/useTheme';
 import type { AppContext } from '@/features/runtime/appContext';
 import { createAppContext } from '@/features/runtime/createAppContext';
-import { AppReactContext, useSetting } from '@/features/runtime/useAppContext';
+import { AppReactContext, useAppContext, useSetting } from '@/features/runtime/useAppContext';
 import { shellText } from '@/i18n/shell';
 import type { Services } from '@/services/services';
 
@@ -29,6 +29,8 @@ function useSystemColorScheme(): ColorScheme {
 function PreferredThemeProvider({ children }: { children: ReactNode }) {
   const systemScheme = useSystemColorScheme();
   const preference = useSetting('theme');
+  const { appearance } = useAppContext();
+  useEffect(() => appearance.setTheme(preference), [appearance, preference]);
   const theme = themes[preference === 'system' ? systemScheme : preference];
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -11,7 +11,7 @@ import { SectionHeader } from '@/design/SectionHeader';
 import { Sheet } from '@/design/Sheet';
 import { spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
-import { useProfile } from '@/features/runtime/useProfile';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { capitalizeText, doseNouns, metricNames } from '@/i18n/names';
 import { shellText } from '@/i18n/shell';
 
@@ -19,7 +19,7 @@ const text = shellText.logSheet;
 
 /** The hub behind the tab bar's “+”. */
 export function LogSheet({ onClose }: { onClose: () => void }) {
-  const form = useProfile().medication?.form ?? 'injection';
+  const form = useDoseForm();
   const mainEntries = [
     { ...doseStyles[form], label: capitalizeText(doseNouns[form]), href: '/log/shot' },
     { ...metricStyles.weight, label: metricNames.weight, href: '/log/metric?type=weight' },
