@@ -28,3 +28,8 @@ it.each([
 it('formats a time on the 24-hour clock of the locale', () => {
   expect(createDateFormatter(GERMAN_LOCALE).formatClockTime('20:05')).toBe('20:05');
 });
+
+it('uses the Gregorian calendar in a locale whose default is another', () => {
+  const thaiFormatter = createDateFormatter({ ...GERMAN_LOCALE, languageTag: 'th-TH' });
+  expect(thaiFormatter.formatDate(TODAY, 'monthYear')).toContain('2027');
+});

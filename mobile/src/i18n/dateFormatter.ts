@@ -50,7 +50,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: Locale) {
   function getFormat(name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     const format =
       formatsByName.get(name) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+      new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
     formatsByName.set(name, format);
     return format;
   }

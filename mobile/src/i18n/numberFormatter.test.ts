@@ -46,6 +46,12 @@ it.each([
   expect(usFormatter.formatMetric('water', toStoredValue(40, 'oz'), units)).toBe(expectedText);
 });
 
+it('formats one step in the singular', () => {
+  expect(usFormatter.formatMetric('steps', 1, { weightUnit: 'kg', waterUnit: 'ml' })).toBe(
+    '1 step',
+  );
+});
+
 it('formats field text without group separators', () => {
   expect(germanFormatter.formatInput(1234.56)).toBe('1234,6');
 });

@@ -59,7 +59,8 @@ export function createNumberFormatter({ languageTag, decimalSeparator }: Locale)
   function formatMetric(type: MetricType, storedValue: number, units: UnitPreferences): string {
     if (type === 'weight') return formatWeight(storedValue, units.weightUnit);
     const unit = getDisplayUnit(type, units);
-    return `${formatAmount(storedValue, unit)} ${unit}`;
+    const amount = formatAmount(storedValue, unit);
+    return `${amount} ${unit === 'steps' && amount === '1' ? 'step' : unit}`;
   }
 
   return {

@@ -29,6 +29,7 @@ export const resultsText = {
       title: 'Your trend starts with a weight',
       message: 'Log your weight now and then to see it change, colored by dose.',
     },
+    singleWeight: 'It takes two weights in this range to show a change.',
     emptyRange: 'No weights in this range',
   },
   doses: {

@@ -4,15 +4,15 @@ import type { IsoDate } from '@/core/dates';
 import { ListCard, ListRow } from '@/design/List';
 import { doseStyles, metricStyles, sideEffectStyle } from '@/design/recordStyles';
 import { Sheet } from '@/design/Sheet';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { useFormatter } from '@/features/runtime/useAppContext';
-import { useProfile } from '@/features/runtime/useProfile';
 import { calendarText } from '@/i18n/calendar';
 import { metricNames } from '@/i18n/names';
 
 /** Opens a log form that starts on `date`. */
 export function AddEntrySheet({ date, onClose }: { date: IsoDate; onClose: () => void }) {
   const { formatDate } = useFormatter();
-  const form = useProfile().medication?.form ?? 'injection';
+  const form = useDoseForm();
   const names = calendarText.markerNames(form);
 
   function openForm(pathname: string, params: { type?: string } = {}): void {

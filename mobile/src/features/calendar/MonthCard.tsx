@@ -8,8 +8,8 @@ import { Caption } from '@/design/AppText';
 import { Card } from '@/design/Card';
 import { Row } from '@/design/layout';
 import { MIN_TOUCH_SIZE, spacing } from '@/design/tokens';
+import { useDoseForm } from '@/features/profile/useDoseForm';
 import { useAppContext, useToday } from '@/features/runtime/useAppContext';
-import { useProfile } from '@/features/runtime/useProfile';
 import { calendarText } from '@/i18n/calendar';
 
 import { DayCell } from './DayCell';
@@ -68,7 +68,7 @@ export function MonthCard({
 }: MonthCardProps) {
   const { formatter, locale } = useAppContext();
   const today = useToday();
-  const form = useProfile().medication?.form ?? 'injection';
+  const form = useDoseForm();
   const swipeHandlers = useSwipePaging(onPage);
   const weeks = listMonthWeeks(month.from, locale.firstWeekday);
   return (

@@ -15,8 +15,8 @@ import { metricNames } from '@/i18n/names';
 
 import type { GoalFormValues } from './goalFormValues';
 
-/** Keeps each label beside its field, so that the rows stay aligned. */
-const MAX_LABEL_SCALE = 1.5;
+/** Keeps each label beside its field, and six digits within the field. */
+const MAX_FONT_SCALE = 1.5;
 
 interface DailyTargetFieldProps {
   type: DailyMetricType;
@@ -45,16 +45,17 @@ export const DailyTargetField = memo(function DailyTargetField({
       <Row aria-hidden gap="gap" style={styles.label}>
         <IconBadge {...metricStyles[type]} />
         <Column>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {metricNames[type]}
           </AppText>
-          <Caption maxFontSizeMultiplier={MAX_LABEL_SCALE}>{goalsText.unitPerDay(unit)}</Caption>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{goalsText.unitPerDay(unit)}</Caption>
         </Column>
       </Row>
       <Column style={styles.field}>
         <NumberField
           label={`${metricNames[type]}, ${goalsText.unitPerDay(unit)}`}
           isLabelHidden
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholder={goalsText.noTarget}
           value={text}
           error={error}

@@ -38,7 +38,7 @@ export function JourneyCardScreen() {
     mutationFn: () => shareJourneyCard(context, cardRef),
     onError: () => context.showToast({ message: text.shareFailed, tone: 'error' }),
   });
-  const { data: photos = [] } = usePhotosQuery();
+  const { data: photos = [], isPending: arePhotosPending } = usePhotosQuery();
   // Each visit starts without a photo, so that none is shared by accident. A null `id` selects the
   // newest photo.
   const [selection, setSelection] = useState<{ id: string | null } | null>(null);
@@ -84,7 +84,9 @@ export function JourneyCardScreen() {
             accent={photoStyle.accent}
             title={text.photo.add}
             subtitle={commonText.optional}
-            onPress={photos.length > 0 ? () => setSelection({ id: null }) : addNewPhoto}
+            onPress={
+              arePhotosPending || photos.length > 0 ? () => setSelection({ id: null }) : addNewPhoto
+            }
           />
         )}
         <ListRow

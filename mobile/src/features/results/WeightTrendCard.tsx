@@ -8,7 +8,7 @@ import { splitWeightsByPeriod, type DosePeriod } from '@/core/dosePeriods';
 import type { WeightPoint } from '@/core/records/metric';
 import { fromStoredValue, getScalarWeightUnit } from '@/core/units';
 import { computeWeightChange, type WeightChange } from '@/core/weightChange';
-import { AppText } from '@/design/AppText';
+import { AppText, Caption } from '@/design/AppText';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
 import { TimeSeriesChart } from '@/design/charts/TimeSeriesChart';
@@ -100,12 +100,11 @@ export function WeightTrendCard({ results }: { results: Results }) {
   if (results.weights.length === 0) {
     return <EmptyState icon={ChartLine} {...text.empty} action={WEIGHT_FORM_ACTION} />;
   }
+  const change = computeWeightChange(weights, range === 'all' ? results.startWeightKg : null);
   return (
     <Card>
-      <ChangeStats
-        label={range === 'all' ? text.totalChange : text.change}
-        change={computeWeightChange(weights, range === 'all' ? results.startWeightKg : null)}
-      />
+      <ChangeStats label={range === 'all' ? text.totalChange : text.change} change={change} />
+      {!change && weights.length === 1 && <Caption>{text.singleWeight}</Caption>}
       {weights.length > 0 ? (
         <DoseChart key={range} weights={weights} periods={results.dosePeriods} />
       ) : (

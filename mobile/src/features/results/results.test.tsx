@@ -33,6 +33,11 @@ test('without weights, it offers to log one', async () => {
   expect(app.getPathname()).toBe('/log/metric');
 });
 
+test('a single weight says why there is no change', async () => {
+  await renderResults({ metrics: metrics.slice(-1) });
+  expect(screen.getByText(/^It takes two weights/)).toBeVisible();
+});
+
 test('all time counts from the start weight', async () => {
   await renderResults({ metrics, profile: buildProfile({ startWeightKg: 120 }) });
   expect(screen.getByLabelText('Total change: −30 kg')).toBeVisible();
