@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { toLocalDate } from '@/core/dates';
+import { waitForPendingQueries } from '@/features/runtime/refreshRecords';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useForeground } from '@/features/runtime/useForeground';
 
@@ -22,7 +23,8 @@ export function useReminderLifecycle(): void {
   const context = useAppContext();
   useForeground(() => void rescheduleReminders(context));
   useEffect(() => {
-    void rescheduleReminders(context);
+    // The first screen's queries run first, so that rescheduling does not delay its data.
+    void waitForPendingQueries(context).then(() => rescheduleReminders(context));
     return context.notifier.subscribeToTaps((id) => openNotificationRoute(id, context.clock.now()));
   }, [context]);
 }
