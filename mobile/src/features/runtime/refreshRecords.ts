@@ -40,3 +40,8 @@ export function refreshAllRecords({ queryClient }: QueryContext): Promise<void> 
     predicate: ({ meta }) => (meta?.recordKinds.length ?? 0) > 0,
   });
 }
+
+/** Resolves when every query that is loading now has succeeded or failed. It starts no query. */
+export function waitForPendingQueries({ queryClient }: QueryContext): Promise<void> {
+  return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+}
