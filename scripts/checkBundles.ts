@@ -2,7 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'mobile/dist';
-const MAX_BYTECODE_BYTES = 5_000_000;
+const MAX_BYTECODE_BYTES = { ios: 4_900_000, android: 5_000_000 };
 
 interface ExportMetadata {
   fileMetadata: Record<'ios' | 'android', { bundle: string }>;
@@ -17,8 +17,9 @@ const { fileMetadata } = readJson<ExportMetadata>(join(OUTPUT_DIRECTORY, 'metada
 for (const platform of ['ios', 'android'] as const) {
   const bundlePath = join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
   const byteCount = statSync(bundlePath).size;
-  console.log(`${platform}: ${byteCount} bytes of bytecode, limit ${MAX_BYTECODE_BYTES}`);
-  if (byteCount > MAX_BYTECODE_BYTES) throw new Error(`The ${platform} bundle exceeds the limit`);
+  const maxByteCount = MAX_BYTECODE_BYTES[platform];
+  console.log(`${platform}: ${byteCount} bytes of bytecode, limit ${maxByteCount}`);
+  if (byteCount > maxByteCount) throw new Error(`The ${platform} bundle exceeds the limit`);
 
   // Source paths start at the workspace root.
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
