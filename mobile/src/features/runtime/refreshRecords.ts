@@ -41,7 +41,7 @@ export function refreshAllRecords({ queryClient }: QueryContext): Promise<void> 
   });
 }
 
-/** Resolves when every query that is loading now has succeeded or failed. It starts no query. */
+/** Resolves when each visible query that is loading has succeeded or failed. It starts none. */
 export function waitForPendingQueries({ queryClient }: QueryContext): Promise<void> {
   return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
 }
