@@ -47,7 +47,7 @@ function respondToInsight(server: FakeServer, isEntitled: boolean): Response {
   return createResponse(200, { text: server.insightText }, headers);
 }
 
-function respond(server: FakeServer, { route, token }: RecordedRequest): Response {
+function buildResponse(server: FakeServer, { route, token }: RecordedRequest): Response {
   if (route.startsWith('GET /labels/')) return createResponse(200, server.label);
   if (route === 'POST /devices') {
     const newToken = `token-${server.requests.length}`;
@@ -110,7 +110,7 @@ export function createFakeServer(): FakeServer {
       if (failure === 'disconnect') throw new TypeError('Network request failed');
       return failure
         ? createErrorResponse(failure.status, failure.code)
-        : respond(server, recordedRequest);
+        : buildResponse(server, recordedRequest);
     },
   };
   return server;

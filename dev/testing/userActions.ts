@@ -6,7 +6,7 @@ import { flushUpdates } from './renderApp';
 type Name = string | RegExp;
 
 /** Taps the one control that has `role` and the accessible name `name`. */
-export async function press(
+export async function pressControl(
   name: Name,
   role: 'button' | 'radio' | 'checkbox' | 'tab' | 'link' = 'button',
 ): Promise<void> {
@@ -25,12 +25,12 @@ export async function setSwitch(label: Name, isOn: boolean): Promise<void> {
 }
 
 export async function pickDate(date: string, fieldLabel = 'Date'): Promise<void> {
-  await press(new RegExp(`^${fieldLabel}, `));
+  await pressControl(new RegExp(`^${fieldLabel}, `));
   await enterText('date picker', date);
 }
 
 export async function pickTime(time: string, fieldLabel = 'Time'): Promise<void> {
-  await press(new RegExp(`^${fieldLabel}, `));
+  await pressControl(new RegExp(`^${fieldLabel}, `));
   await enterText('time picker', time);
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import type { AuthenticationResult } from '@/services/authenticator';
 import { flushUpdates, renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
-import { enterText, press, setAppState, setSwitch } from '@dev/testing/userActions';
+import { enterText, pressControl, setAppState, setSwitch } from '@dev/testing/userActions';
 
 /** Starts the app with the lock on, and with `result` as the answer to the first prompt. */
 function launchWithLock(result: AuthenticationResult, url = '/'): Promise<TestApp> {
@@ -93,7 +93,7 @@ it('covers a deep link at launch and opens it after unlocking', async () => {
   expect(listHeadings()).toEqual(['Pennant is locked']);
 
   app.authenticator.result = 'authenticated';
-  await press('Unlock');
+  await pressControl('Unlock');
 
   expect(listHeadings()).toContain('Backup and data');
 });
@@ -109,7 +109,7 @@ it('covers a deep link that arrives while locked', async () => {
 
 it('closes the modal of an open sheet while locked', async () => {
   await launchWithLock('authenticated');
-  await press('Add an entry');
+  await pressControl('Add an entry');
   expect(screen.getByText('Side effect')).toBeOnTheScreen();
 
   await setAppState('background');
@@ -130,7 +130,7 @@ it('does not prompt again when the passcode screen itself backgrounds the app', 
   const app = await launchWithLock('cancelled');
   let answerPrompt = (_result: AuthenticationResult): void => undefined;
   app.authenticator.result = new Promise((resolve) => (answerPrompt = resolve));
-  await press('Unlock');
+  await pressControl('Unlock');
 
   await setAppState('background');
   await act(async () => answerPrompt('authenticated'));
@@ -144,7 +144,7 @@ it('stays locked and says so when the authenticator throws', async () => {
   const app = await launchWithLock('cancelled');
   app.authenticator.error = new Error('No activity');
 
-  await press('Unlock');
+  await pressControl('Unlock');
 
   expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
 });

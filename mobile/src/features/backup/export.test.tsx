@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, restartApp } from '@dev/testing/renderApp';
 import { renderAppWithData } from '@dev/testing/renderAppWithData';
 import { buildStoredData } from '@dev/testing/storedData';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const data = buildStoredData('current');
 
@@ -13,7 +13,7 @@ it.each([
 ])('%s shares %s', async (buttonName, fileName, mimeType) => {
   const app = await renderAppWithData(data, '/settings/data');
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(app.fileSharer.sharedFiles).toMatchObject([
     { uri: `file:///cache/exports/${fileName}`, mimeType },
@@ -36,7 +36,7 @@ it('writes one backup for a double tap', async () => {
 
 it('shows the date of the last backup after a restart', async () => {
   const app = await renderAppWithData(data, '/settings/data');
-  await press('Create backup');
+  await pressControl('Create backup');
 
   app.clock.setNow(new Date('2027-01-20T10:00'));
   await restartApp(app, '/settings/data');
@@ -47,7 +47,7 @@ it('shows the date of the last backup after a restart', async () => {
 it('does not count a spreadsheet as a backup', async () => {
   await renderAppWithData(data, '/settings/data');
 
-  await press(/Export a spreadsheet/);
+  await pressControl(/Export a spreadsheet/);
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ it('does not count a spreadsheet as a backup', async () => {
 it('says how many photo files were missing', async () => {
   await renderAppWithData({ ...data, files: {} }, '/settings/data');
 
-  await press('Create backup');
+  await pressControl('Create backup');
 
   expect(screen.getByText(/Backup created without 1 photo/)).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ it('names a full disk', async () => {
   const app = await renderAppWithData(data, '/settings/data');
   app.fileStore.freeByteCount = 100;
 
-  await press('Create backup');
+  await pressControl('Create backup');
 
   expect(screen.getByText(/Check your phone’s free space/)).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ it('records no backup when the share sheet fails', async () => {
   const app = await renderAppWithData(data, '/settings/data');
   app.fileSharer.error = new Error('No activity');
 
-  await press('Create backup');
+  await pressControl('Create backup');
 
   expect(screen.getByText(/Couldn’t open the share sheet/)).toBeOnTheScreen();
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
@@ -83,10 +83,10 @@ it('shares nothing after Cancel', async () => {
   const app = await renderAppWithData(data, '/settings/data');
   let finishRead = (_bytes: null): void => undefined;
   app.photoStore.readBytes = () => new Promise((resolve) => (finishRead = resolve));
-  await press('Create backup');
+  await pressControl('Create backup');
   expect(screen.getByRole('progressbar', { name: 'Creating your backup' })).toBeOnTheScreen();
 
-  await press('Cancel');
+  await pressControl('Cancel');
   finishRead(null);
 
   expect(await screen.findByText('No backup yet')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { buildBackupFile, replaceInEntry } from '@dev/testing/backupFiles';
 import { renderApp, type TestApp } from '@dev/testing/renderApp';
 import { renderAppWithData } from '@dev/testing/renderAppWithData';
 import { buildStoredData, readStoredData } from '@dev/testing/storedData';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const currentData = buildStoredData('current');
 const backupData = buildStoredData('backup');
@@ -20,7 +20,7 @@ beforeAll(async () => {
 async function chooseFile(app: TestApp, content: Uint8Array | string): Promise<FakeDocument> {
   const document = createFakeDocument('pennant-backup.zip', content);
   app.documentPicker.nextDocument = document;
-  await press('Choose backup file');
+  await pressControl('Choose backup file');
   return document;
 }
 
@@ -36,13 +36,13 @@ it('shows what the backup holds before it changes anything', async () => {
 
 it('replaces the data from Settings and returns to Today', async () => {
   const app = await renderAppWithData(currentData, '/');
-  await press('Settings');
-  await press(/Backup and data/);
-  await press(/Restore a backup/);
+  await pressControl('Settings');
+  await pressControl(/Backup and data/);
+  await pressControl(/Restore a backup/);
   await chooseFile(app, file);
 
-  await press('Restore this backup');
-  await press('Replace and restore');
+  await pressControl('Restore this backup');
+  await pressControl('Replace and restore');
 
   expect(await readStoredData(app)).toEqual(backupData);
   expect(app.getPathname()).toBe('/');
@@ -53,8 +53,8 @@ it('ends on Today when a deep link opened it', async () => {
   const app = await renderAppWithData(currentData, '/restore');
   await chooseFile(app, file);
 
-  await press('Restore this backup');
-  await press('Replace and restore');
+  await pressControl('Restore this backup');
+  await pressControl('Replace and restore');
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -63,8 +63,8 @@ it('keeps the data when the confirmation is declined', async () => {
   const app = await renderAppWithData(currentData, '/restore');
   await chooseFile(app, file);
 
-  await press('Restore this backup');
-  await press('Cancel');
+  await pressControl('Restore this backup');
+  await pressControl('Cancel');
 
   expect(await readStoredData(app)).toEqual(currentData);
 });
@@ -75,9 +75,9 @@ describe('on a new phone', () => {
       profile: null,
       configure: ({ notifier }) => (notifier.permission = 'undetermined'),
     });
-    await press(/Restore/);
+    await pressControl(/Restore/);
     const document = await chooseFile(app, file);
-    await press('Restore this backup');
+    await pressControl('Restore this backup');
     return { app, document };
   }
 
@@ -124,7 +124,7 @@ it('states the size limit for an oversized file', async () => {
   const document = createFakeDocument('video.zip', file);
   app.documentPicker.nextDocument = { ...document, size: MAX_ARCHIVE_BYTES + 1 };
 
-  await press('Choose backup file');
+  await pressControl('Choose backup file');
 
   expect(screen.getByText(/A backup is at most 4 GB/)).toBeOnTheScreen();
 });
@@ -133,7 +133,7 @@ it('says so when the file cannot be opened', async () => {
   const app = await renderApp({ url: '/restore' });
   app.documentPicker.error = new Error('Provider is offline');
 
-  await press('Choose backup file');
+  await pressControl('Choose backup file');
 
   expect(screen.getByText('Couldn’t open this file')).toBeOnTheScreen();
 });
@@ -142,11 +142,11 @@ it('reports a full disk and restores on a second attempt', async () => {
   const app = await renderApp({ profile: null, url: '/restore' });
   await chooseFile(app, file);
   app.photoStore.writeError = new Error('No space left on device');
-  await press('Restore this backup');
+  await pressControl('Restore this backup');
   expect(screen.getByText('Couldn’t finish restoring')).toBeOnTheScreen();
 
   app.photoStore.writeError = null;
-  await press('Restore this backup');
+  await pressControl('Restore this backup');
 
   expect(await readStoredData(app)).toEqual(backupData);
 });

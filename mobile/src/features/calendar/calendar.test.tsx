@@ -8,7 +8,7 @@ import {
   buildSideEffect,
 } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, press, setAppState } from '@dev/testing/userActions';
+import { enterText, pressControl, setAppState } from '@dev/testing/userActions';
 
 const DATE = '2027-01-07';
 const DAY_NAME = 'Thursday, January 7';
@@ -19,17 +19,17 @@ function getDayCell(name: string) {
 }
 
 function selectDay(name = DAY_NAME): Promise<void> {
-  return press(new RegExp(`^${name}\\b`), 'radio');
+  return pressControl(new RegExp(`^${name}\\b`), 'radio');
 }
 
 it('lists a shot and a side effect, and drops the marker of the deleted side effect', async () => {
   const sideEffects = [buildSideEffect(DATE, { severity: 3 })];
   await renderApp({ url, shots: [buildShot(DATE)], sideEffects });
 
-  await press(`${DAY_NAME}, Shot, Side effect`, 'radio');
+  await pressControl(`${DAY_NAME}, Shot, Side effect`, 'radio');
   expect(screen.getByRole('button', { name: /^Zepbound/ })).toBeOnTheScreen();
-  await press('Nausea');
-  await press('Delete');
+  await pressControl('Nausea');
+  await pressControl('Delete');
 
   expect(getDayCell(`${DAY_NAME}, Shot`)).toBeOnTheScreen();
 });
@@ -62,10 +62,10 @@ it('edits one of several entries behind a total', async () => {
   await renderApp({ url, metrics });
   await selectDay();
 
-  await press('2 entries');
-  await press(/^250 ml/);
+  await pressControl('2 entries');
+  await pressControl(/^250 ml/);
   await enterText('Amount', '300');
-  await press('Save water');
+  await pressControl('Save water');
 
   expect(screen.getByText('800 ml')).toBeOnTheScreen();
 });
@@ -74,28 +74,28 @@ describe('on a past day', () => {
   beforeEach(async () => {
     await renderApp({ url });
     await selectDay();
-    await press('Add to this day');
+    await pressControl('Add to this day');
   });
 
   it('adds a weight', async () => {
-    await press('Weight');
+    await pressControl('Weight');
     await enterText('Weight', '90');
-    await press('Save weight');
+    await pressControl('Save weight');
 
     expect(getDayCell(`${DAY_NAME}, Metric`)).toBeOnTheScreen();
   });
 
   it('adds a side effect', async () => {
-    await press('Side effect');
-    await press('Headache', 'radio');
-    await press('Save side effect');
+    await pressControl('Side effect');
+    await pressControl('Headache', 'radio');
+    await pressControl('Save side effect');
 
     expect(getDayCell(`${DAY_NAME}, Side effect`)).toBeOnTheScreen();
   });
 
   it('adds a shot', async () => {
-    await press('Shot');
-    await press('Save shot');
+    await pressControl('Shot');
+    await pressControl('Save shot');
 
     expect(getDayCell(`${DAY_NAME}, Shot`)).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ it('offers no entry on a future day', async () => {
 it('continues the predictions in the next month', async () => {
   await renderApp({ url, shots: [buildShot(DATE)] });
 
-  await press('Next month');
+  await pressControl('Next month');
 
   expect(getDayCell('Thursday, February 4, Predicted shot')).toBeOnTheScreen();
 });
@@ -128,10 +128,10 @@ it('calls an oral dose a pill', async () => {
 it('pages back across a year and returns to today', async () => {
   await renderApp({ url });
 
-  await press('Previous month');
+  await pressControl('Previous month');
   expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
 
-  await press('Go to today');
+  await pressControl('Go to today');
   expect(getDayCell('Monday, January 11, Today')).toBeChecked();
 });
 
@@ -147,10 +147,10 @@ it('follows today into a new month', async () => {
 it('recovers from a failed read on retry', async () => {
   const app = await renderApp({ url });
   app.connection.failingSqlPattern = /metric_entries/;
-  await press('Next month');
+  await pressControl('Next month');
 
   app.connection.failingSqlPattern = null;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getDayCell('Monday, February 1')).toBeOnTheScreen();
 });

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
 import { renderAppWithData } from '@dev/testing/renderAppWithData';
 import { buildStoredData, readStoredData } from '@dev/testing/storedData';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 const data = buildStoredData('current');
 
 async function confirmDeletion(): Promise<void> {
   await enterText('Type DELETE to confirm', 'DELETE');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 }
 
 function openDeleteScreen(): Promise<TestApp> {
@@ -19,7 +19,7 @@ function openDeleteScreen(): Promise<TestApp> {
 it('returns to onboarding with no records and no photos', async () => {
   const app = await renderAppWithData(data, '/settings');
 
-  await press(/Delete all data/);
+  await pressControl(/Delete all data/);
   await confirmDeletion();
 
   expect(app.getPathname()).toBe('/onboarding');
@@ -63,7 +63,7 @@ it('offers to retry the steps that failed', async () => {
   expect(screen.getByText('Some data is still on this phone')).toBeOnTheScreen();
 
   app.tokenStore.isFailing = false;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(app.tokenStore.token).toBeNull();
   expect(screen.getByText('All data deleted')).toBeOnTheScreen();

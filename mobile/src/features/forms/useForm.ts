@@ -31,7 +31,7 @@ function useDiscardGuard(hasChanges: boolean): () => void {
     });
   });
 
-  return function close() {
+  return function closeForm() {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
     navigateBack();
@@ -54,7 +54,7 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   const close = useDiscardGuard(formik.dirty);
   const fieldErrors = formik.submitCount > 0 ? (formik.errors as FieldErrors) : {};
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSubmitLockedRef.current) return;
     isSubmitLockedRef.current = true;
     setHasSaveFailed(false);
@@ -96,7 +96,7 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
     hasFieldErrors: Object.keys(fieldErrors).length > 0,
     hasSaveFailed,
     isSubmitting: formik.isSubmitting,
-    submit: () => void submit(),
+    submit: () => void submitForm(),
     /** Closes without asking about unsaved changes. */
     close,
   };

@@ -5,7 +5,7 @@ import type { Goal } from '@/core/records/goal';
 import { findGoal } from '@/db/goalRepository';
 import { buildMetric, buildProfile } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 const goal: Goal = { targetWeightKg: 90, dailyTargets: { water: 2000 }, createdAt: 1 };
 
@@ -23,7 +23,7 @@ function buildWeights(weightsKg: number[], intervalDays = 7) {
 describe('projection', () => {
   test('100, 99 and 98 kg a week apart reach 90 kg in 56 days', async () => {
     await renderApp({ url: '/progress', goal, metrics: buildWeights([100, 99, 98]) });
-    await press('Goals');
+    await pressControl('Goals');
     expect(screen.getByLabelText('Target weight')).toHaveDisplayValue('90');
     expect(screen.getByText('Around March 8 at your current pace')).toBeVisible();
     expect(screen.queryByText(/early estimate/)).toBeNull();
@@ -59,9 +59,9 @@ describe('projection', () => {
 describe('form', () => {
   test('a saved goal shows on Progress', async () => {
     await renderApp({ url: '/progress', metrics: buildWeights([100, 98]) });
-    await press(/Set a goal/);
+    await pressControl(/Set a goal/);
     await enterText('Target weight', '90');
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(screen.getByRole('button', { name: /Goal 90 kg/ })).toHaveTextContent(/8 kg to go/);
   });
 
@@ -70,7 +70,7 @@ describe('form', () => {
     const app = await renderApp({ url: '/goals', profile });
     await enterText('Target weight', '175');
     await enterText('Water, oz a day', '80');
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(await app.database.read(findGoal)).toMatchObject({
       targetWeightKg: 175 * 0.45359237,
       dailyTargets: { water: 80 * 29.5735 },
@@ -81,7 +81,7 @@ describe('form', () => {
     const profile = buildProfile({ weightUnit: 'st', waterUnit: 'oz' });
     const app = await renderApp({ url: '/goals', profile, goal });
     await enterText('Protein, g a day', '100');
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(await app.database.read(findGoal)).toEqual({
       ...goal,
       dailyTargets: { water: 2000, protein: 100 },
@@ -92,7 +92,7 @@ describe('form', () => {
     const app = await renderApp({ url: '/goals', goal });
     await enterText('Target weight', '');
     await enterText('Water, ml a day', '');
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(await app.database.read(findGoal)).toEqual({
       ...goal,
       targetWeightKg: null,
@@ -108,7 +108,7 @@ describe('form', () => {
   ])('%s of %s is refused', async (label, text, expectedError) => {
     const app = await renderApp({ url: '/goals' });
     await enterText(label, text);
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(screen.getByText(expectedError)).toBeVisible();
     expect(await app.database.read(findGoal)).toBeNull();
   });
@@ -117,7 +117,7 @@ describe('form', () => {
     const app = await renderApp({ url: '/goals' });
     await enterText('Target weight', '90');
     app.connection.failingSqlPattern = /insert into "goal"/;
-    await press('Save goals');
+    await pressControl('Save goals');
     expect(screen.getByText(/Couldn’t save/)).toBeVisible();
     expect(screen.getByLabelText('Target weight')).toHaveDisplayValue('90');
   });

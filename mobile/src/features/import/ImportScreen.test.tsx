@@ -8,12 +8,12 @@ import { listWeights } from '@/db/weightRepository';
 import { createFakeDocument } from '@dev/fakes/fakeDocumentPicker';
 import { AMBIGUOUS_WEIGHTS_CSV, SHOTSY_CSV } from '@dev/testing/importFiles';
 import { flushUpdates, renderApp, restartApp, type TestApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 async function chooseFile(app: TestApp, text: string) {
   const document = createFakeDocument('history.csv', text);
   app.documentPicker.nextDocument = document;
-  await press(/^Choose (a|another) file$/);
+  await pressControl(/^Choose (a|another) file$/);
   return document;
 }
 
@@ -41,7 +41,7 @@ it('lists a skipped row with its reason', async () => {
 it('imports on confirmation', async () => {
   const app = await openPreview(SHOTSY_CSV);
 
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
   expect(screen.getByText('Added 9 entries')).toBeOnTheScreen();
   expect(await app.database.read(countShots)).toBe(3);
@@ -64,9 +64,9 @@ it('stores nothing and returns to the preview when the import is cancelled', asy
   const app = await openPreview(SHOTSY_CSV);
   let finishRead = (): void => undefined;
   void app.database.read(() => new Promise<void>((resolve) => (finishRead = resolve)));
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
-  await press('Cancel');
+  await pressControl('Cancel');
   finishRead();
   await flushUpdates();
 
@@ -84,10 +84,10 @@ it('asks each question with an example and applies the answers', async () => {
   const app = await openPreview(AMBIGUOUS_WEIGHTS_CSV);
 
   expect(screen.getByText('02/06/2026')).toBeOnTheScreen();
-  await press(/Jun 2, 2026/);
+  await pressControl(/Jun 2, 2026/);
   expect(screen.getByText('190.4')).toBeOnTheScreen();
-  await press(/Pounds/);
-  await press('Import 2 entries');
+  await pressControl(/Pounds/);
+  await pressControl('Import 2 entries');
 
   const [weight] = await app.database.read((db) => listWeights(db, ALL_DATES));
   expect(weight).toEqual({ date: '2026-06-02', weightKg: 190.4 * 0.45359237 });
@@ -96,8 +96,8 @@ it('asks each question with an example and applies the answers', async () => {
 it('offers liters for water without a unit', async () => {
   const app = await openPreview('Date;Shot;Water\n2026-06-04;;1,5');
 
-  await press(/^Liters/);
-  await press('Import 1 entry');
+  await pressControl(/^Liters/);
+  await pressControl('Import 1 entry');
 
   const totals = await app.database.read((db) => listDailyTotals(db, ALL_DATES));
   expect(totals).toMatchObject([{ type: 'water', total: 1500 }]);
@@ -105,17 +105,17 @@ it('offers liters for water without a unit', async () => {
 
 it('lets the answers be changed from the preview', async () => {
   await openPreview(AMBIGUOUS_WEIGHTS_CSV);
-  await press(/Day first/);
-  await press(/Kilograms/);
+  await pressControl(/Day first/);
+  await pressControl(/Kilograms/);
 
-  await press(/Change my answers/);
+  await pressControl(/Change my answers/);
 
   expect(screen.getByText('Which date is this?')).toBeOnTheScreen();
 });
 
 it('offers no import for a file that is already imported', async () => {
   const app = await openPreview(SHOTSY_CSV);
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
   await chooseFile(await restartApp(app, '/import'), SHOTSY_CSV);
 
@@ -125,11 +125,11 @@ it('offers no import for a file that is already imported', async () => {
 
 it('undoes the last import after a restart', async () => {
   const app = await openPreview(SHOTSY_CSV);
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
   await restartApp(app, '/import');
 
-  await press('Undo import');
-  await press('Remove');
+  await pressControl('Undo import');
+  await pressControl('Remove');
 
   expect(await app.database.read(countShots)).toBe(0);
   expect(screen.queryByText('Last import')).toBeNull();
@@ -138,11 +138,11 @@ it('undoes the last import after a restart', async () => {
 it('keeps the preview after a failed write, so that a retry succeeds', async () => {
   const app = await openPreview(SHOTSY_CSV);
   app.connection.failingSqlPattern = /insert into "metric_entries"/;
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
   expect(screen.getByText(/^Nothing was imported/)).toBeOnTheScreen();
 
   app.connection.failingSqlPattern = null;
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
   expect(screen.getByText('Added 9 entries')).toBeOnTheScreen();
 });
@@ -158,7 +158,7 @@ it('refuses a file over 20 MB without reading it', async () => {
   const readText = jest.fn();
   app.documentPicker.nextDocument = { ...createFakeDocument('big.csv', ''), size: 21e6, readText };
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
   expect(readText).not.toHaveBeenCalled();
@@ -174,7 +174,7 @@ it('says so when the picker fails', async () => {
   const app = await renderApp({ url: '/import' });
   app.documentPicker.error = new Error('The provider is unavailable');
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
 });
@@ -182,7 +182,7 @@ it('says so when the picker fails', async () => {
 it('stays on the start when the picker is cancelled', async () => {
   await renderApp({ url: '/import' });
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
 });
@@ -191,7 +191,7 @@ it('returns to onboarding after an import without a profile', async () => {
   const app = await renderApp({ url: '/import', profile: null });
   await chooseFile(app, SHOTSY_CSV);
 
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
   expect(app.getPathname()).toBe('/onboarding');
   expect(await app.database.read(countShots)).toBe(3);
@@ -202,16 +202,16 @@ it('fills in the medication, dose and start weight of onboarding', async () => {
     profile: null,
     configure: ({ notifier }) => (notifier.permission = 'undetermined'),
   });
-  await press('Import a history');
+  await pressControl('Import a history');
   await chooseFile(app, SHOTSY_CSV);
-  await press('Import 9 entries');
+  await pressControl('Import 9 entries');
 
-  await press(/^(Get started|Continue)$/);
+  await pressControl(/^(Get started|Continue)$/);
   expect(screen.getByRole('radio', { name: 'Wegovy' })).toBeChecked();
-  await press('Wegovy', 'radio');
-  await press('Continue');
-  await press('Continue');
-  await press('Not now');
+  await pressControl('Wegovy', 'radio');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Not now');
 
   expect(await app.database.read(findProfile)).toMatchObject({
     doseMg: 0.5,
@@ -222,7 +222,7 @@ it('fills in the medication, dose and start weight of onboarding', async () => {
 it('opens from Settings', async () => {
   const app = await renderApp({ url: '/settings' });
 
-  await press(/^Import/);
+  await pressControl(/^Import/);
 
   expect(app.getPathname()).toBe('/import');
 });

@@ -5,15 +5,15 @@ import { buildMedication, buildProfile, buildShot, buildSideEffect } from '@dev/
 import { flushUpdates, restartApp, type TestApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
 import type { TestOptions } from '@dev/testing/testContext';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const ANSWER = 'Small, regular meals are easier on your stomach.';
 const STANDING_NOTE = 'This is not medical advice. Contact your provider about your treatment.';
 
 async function requestFirstInsight(options?: TestOptions): Promise<TestApp> {
   const app = await renderSubscriberApp('/insights', options);
-  await press('Get insight');
-  await press('Agree and send');
+  await pressControl('Get insight');
+  await pressControl('Agree and send');
   return app;
 }
 
@@ -30,7 +30,7 @@ describe('consent', () => {
       sideEffects: [buildSideEffect('2027-01-10')],
     });
 
-    await press('Get insight');
+    await pressControl('Get insight');
 
     expect(screen.getByText('2.5 mg, 4 days ago')).toBeOnTheScreen();
     expect(screen.getByText('Nausea, 2 of 5, yesterday')).toBeOnTheScreen();
@@ -40,8 +40,8 @@ describe('consent', () => {
   it('sends nothing when declined', async () => {
     const app = await renderSubscriberApp('/insights');
 
-    await press('Get insight');
-    await press('Not now');
+    await pressControl('Get insight');
+    await pressControl('Not now');
 
     expect(app.server.requests).toEqual([]);
   });
@@ -49,7 +49,7 @@ describe('consent', () => {
   it('is asked only once', async () => {
     await requestFirstInsight();
 
-    await press('Ask again');
+    await pressControl('Ask again');
 
     expect(await screen.findByText(/28 left today/)).toBeOnTheScreen();
   });
@@ -57,9 +57,9 @@ describe('consent', () => {
   it('is asked again after it is withdrawn', async () => {
     await requestFirstInsight();
 
-    await press(/Only this is sent/);
-    await press('Ask me again before sending');
-    await press('Ask again');
+    await pressControl(/Only this is sent/);
+    await pressControl('Ask me again before sending');
+    await pressControl('Ask again');
 
     expect(screen.getByRole('button', { name: 'Agree and send' })).toBeOnTheScreen();
   });
@@ -83,9 +83,9 @@ describe('the request', () => {
       ],
     });
 
-    await press('Side effects', 'radio');
-    await press('Get insight');
-    await press('Agree and send');
+    await pressControl('Side effects', 'radio');
+    await pressControl('Get insight');
+    await pressControl('Agree and send');
     await screen.findByText(ANSWER);
 
     expect(listInsightBodies(app).at(-1)).toStrictEqual({
@@ -149,7 +149,7 @@ describe('an answer', () => {
     const medication = buildMedication('compounded_tirzepatide');
     await requestFirstInsight({ profile: buildProfile({ medication }) });
 
-    await press('Sources');
+    await pressControl('Sources');
 
     expect(screen.getByText(/general advice from these sources/)).not.toHaveTextContent(/US label/);
   });
@@ -197,7 +197,7 @@ describe('a failure', () => {
     const app = await renderSubscriberApp('/insights');
     app.network.setOnline(false);
 
-    await press('Get insight');
+    await pressControl('Get insight');
 
     expect(screen.getByText('Insights need a connection; your logs are saved.')).toBeOnTheScreen();
     expect(app.server.requests).toEqual([]);
@@ -225,7 +225,7 @@ describe('a failure', () => {
     expect(await screen.findByText('Insights aren’t available')).toBeOnTheScreen();
 
     app.server.failures.clear();
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
   });
@@ -240,7 +240,7 @@ describe('a failure', () => {
   it('at the daily limit says when it resets, and keeps the last answer', async () => {
     await requestFirstInsight({ configure: ({ server }) => (server.remainingInsightCount = 1) });
 
-    await press('Ask again');
+    await pressControl('Ask again');
 
     expect(await screen.findByText(/daily limit.*after 1:00\sPM/)).toBeOnTheScreen();
     expect(screen.getByText(ANSWER)).toBeOnTheScreen();
@@ -250,7 +250,7 @@ describe('a failure', () => {
     await requestFirstInsight({ configure: ({ server }) => (server.insightText = ' ') });
     expect(await screen.findByText(/talk to your provider or pharmacist/)).toBeOnTheScreen();
 
-    await press('Past answers');
+    await pressControl('Past answers');
 
     expect(screen.getByText('No answers yet')).toBeOnTheScreen();
   });
@@ -261,7 +261,7 @@ describe('a past answer', () => {
     const app = await requestFirstInsight();
     await screen.findByText(ANSWER);
     await restartApp(app, '/insights/history');
-    await press(/After my dose/);
+    await pressControl(/After my dose/);
   }
 
   it('survives a restart, with the standing note', async () => {
@@ -274,16 +274,16 @@ describe('a past answer', () => {
   it('can be deleted', async () => {
     await openPastAnswer();
 
-    await press('Delete answer');
+    await pressControl('Delete answer');
 
     expect(screen.getByText('No answers yet')).toBeOnTheScreen();
   });
 
   it('returns with Undo', async () => {
     await openPastAnswer();
-    await press('Delete answer');
+    await pressControl('Delete answer');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /After my dose/ })).toBeOnTheScreen();
   });

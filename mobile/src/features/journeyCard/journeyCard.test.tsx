@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PNG_SIGNATURE } from '@dev/fakes/fakeViewCapture';
 import { buildMetric, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const FOUR_SHOTS = {
   url: '/journey-card',
@@ -16,7 +16,7 @@ const FOUR_SHOTS = {
 describe('journey card', () => {
   it('shares a PNG that shows four shots and the weights', async () => {
     const app = await renderApp(FOUR_SHOTS);
-    await press('Share');
+    await pressControl('Share');
 
     for (const label of ['Shots: 4', 'Start: 100 kg', 'Now: 96.5 kg', 'Goal: 80 kg']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -36,19 +36,19 @@ describe('journey card', () => {
 
   it('shows a new photo only after the user adds it to the card', async () => {
     await renderApp(FOUR_SHOTS);
-    await press(/^Add a photo/);
-    await press('Library');
-    await press('Save photo');
+    await pressControl(/^Add a photo/);
+    await pressControl('Library');
+    await pressControl('Save photo');
     expect(screen.getByRole('radio', { name: /^Photo from Jan 11/ })).toBeChecked();
 
-    await press('Remove photo');
+    await pressControl('Remove photo');
     expect(screen.queryByLabelText(/^Photo from/)).toBeNull();
   });
 
   it('reports a failed capture and shares nothing', async () => {
     const app = await renderApp(FOUR_SHOTS);
     app.viewCapture.error = new Error('Capture failed');
-    await press('Share');
+    await pressControl('Share');
     expect(screen.getByText(/^Couldn’t share the card/)).toBeOnTheScreen();
     expect(app.fileSharer.sharedFiles).toEqual([]);
   });

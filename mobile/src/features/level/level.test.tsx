@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const RYBELSUS = buildMedication('rybelsus');
 
 describe('estimated medication level', () => {
   it('opens from its card on Today, labeled as an estimate', async () => {
     await renderApp({ shots: [buildShot('2027-01-10')] });
-    await press('Estimated medication level, 1.7 mg');
+    await pressControl('Estimated medication level, 1.7 mg');
     expect(screen.getByText('Tirzepatide in your body now')).toBeOnTheScreen();
     expect(screen.getByText(/^This is an estimate, not a blood test/)).toBeOnTheScreen();
   });
@@ -17,7 +17,7 @@ describe('estimated medication level', () => {
   it('links to the label as its source', async () => {
     const app = await renderApp({ url: '/level', shots: [buildShot('2027-01-10')] });
     const openUrl = jest.spyOn(app.systemLinks, 'openUrl');
-    await press(/^Zepbound label/);
+    await pressControl(/^Zepbound label/);
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('dailymed.nlm.nih.gov'));
   });
 

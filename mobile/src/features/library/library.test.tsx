@@ -5,7 +5,7 @@ import { buildMedication, buildProfile } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
 import type { TestOptions } from '@dev/testing/testContext';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const BOXED_WARNING = 'Boxed warning: thyroid tumors';
 const OFFLINE: TestOptions = { configure: ({ network }) => network.setOnline(false) };
@@ -15,11 +15,11 @@ describe('the library', () => {
     const app = await renderSubscriberApp('/library', OFFLINE);
 
     for (const { name, summary } of MEDICATION_PROFILES) {
-      await press(new RegExp(`^${name}`));
+      await pressControl(new RegExp(`^${name}`));
       expect(screen.getByText(summary)).toBeOnTheScreen();
-      await press('Dosing', 'radio');
+      await pressControl('Dosing', 'radio');
       expect(screen.getAllByText(new RegExp(`^The ${name} label says`))[0]).toBeOnTheScreen();
-      await press('Back');
+      await pressControl('Back');
     }
     expect(app.server.requests).toEqual([]);
   });
@@ -35,7 +35,7 @@ describe('the library', () => {
   it('shows the dose steps, the missed-dose rule and the storage rule', async () => {
     await renderSubscriberApp('/library/zepbound', OFFLINE);
 
-    await press('Dosing', 'radio');
+    await pressControl('Dosing', 'radio');
 
     for (const text of ['12.5 mg', /up to 4 days \(96 hours\) late/, /21 days out of the fridge/]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -45,7 +45,7 @@ describe('the library', () => {
   it('shows refreshed warnings with their source', async () => {
     await renderSubscriberApp('/library/zepbound');
 
-    await press('Warnings', 'radio');
+    await pressControl('Warnings', 'radio');
 
     expect(await screen.findByText('Refreshed warning')).toBeOnTheScreen();
     expect(screen.getByText('Current as of Jan 4, 2027')).toBeOnTheScreen();
@@ -54,12 +54,12 @@ describe('the library', () => {
 
   it('shows the cached text with its date until a refresh succeeds', async () => {
     const app = await renderSubscriberApp('/library/zepbound', OFFLINE);
-    await press('Warnings', 'radio');
+    await pressControl('Warnings', 'radio');
     expect(screen.getByText(BOXED_WARNING)).toBeOnTheScreen();
     expect(screen.getByText(/Couldn’t check.*from Oct 5, 2026/)).toBeOnTheScreen();
 
     app.network.setOnline(true);
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Refreshed warning')).toBeOnTheScreen();
   });
@@ -73,8 +73,8 @@ describe('the library', () => {
   it('compares the user’s medication with a chosen one', async () => {
     await renderSubscriberApp('/library/compare');
 
-    await press('Change Wegovy');
-    await press(/^Rybelsus/);
+    await pressControl('Change Wegovy');
+    await pressControl(/^Rybelsus/);
 
     expect(screen.getByLabelText(/^Zepbound: 20.9%/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Rybelsus: Not approved for weight/)).toBeOnTheScreen();
@@ -93,7 +93,7 @@ describe('the safety screen', () => {
   it('links to the red flags', async () => {
     const app = await renderApp({ url: '/safety' });
 
-    await press(/When to get help/);
+    await pressControl(/When to get help/);
 
     expect(app.getPathname()).toBe('/red-flags');
   });

@@ -4,7 +4,7 @@ import { listMetricEntries } from '@/db/metricRepository';
 import { buildMetric, buildProfile } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { GERMAN_LOCALE } from '@dev/testing/testServices';
-import { enterText, pickDate, press } from '@dev/testing/userActions';
+import { enterText, pickDate, pressControl } from '@dev/testing/userActions';
 
 import { TICK_SPACING } from './RulerScale';
 
@@ -32,9 +32,9 @@ describe('an amount', () => {
   ])('of %s is saved in its unit', async (name, expectedAmount) => {
     await renderApp({ url: '/log/metric' });
 
-    await press(name, 'radio');
+    await pressControl(name, 'radio');
     await enterText('Amount', '30');
-    await press(`Save ${name.toLowerCase()}`);
+    await pressControl(`Save ${name.toLowerCase()}`);
 
     expect(screen.getByText(`Added ${expectedAmount}`)).toBeOnTheScreen();
   });
@@ -42,8 +42,8 @@ describe('an amount', () => {
   it('in ounces is stored in milliliters', async () => {
     const app = await renderApp({ url: WATER_URL, profile: US_PROFILE });
 
-    await press('16 oz', 'radio');
-    await press('Save water');
+    await pressControl('16 oz', 'radio');
+    await pressControl('Save water');
 
     expect(await readValues(app)).toEqual([16 * 29.5735]);
   });
@@ -61,7 +61,7 @@ describe('an amount', () => {
     const app = await renderApp({ url: '/log/metric?type=steps', metrics });
 
     await enterText('Amount', '50,000');
-    await press('Save steps');
+    await pressControl('Save steps');
 
     expect(screen.getByText('A day can have at most 100,000 steps.')).toBeOnTheScreen();
     expect(await readValues(app)).toEqual([60_000]);
@@ -71,7 +71,7 @@ describe('an amount', () => {
     await renderApp({ url: `${WATER_URL}&date=2027-01-12` });
 
     await enterText('Amount', '250');
-    await press('Save water');
+    await pressControl('Save water');
 
     expect(screen.getByText('That date is in the future.')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('an amount', () => {
     app.connection.failingSqlPattern = /^insert/i;
 
     await enterText('Amount', '420');
-    await press('Save water');
+    await pressControl('Save water');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('420')).toBeOnTheScreen();
@@ -95,7 +95,7 @@ describe('a weight', () => {
     const app = await renderApp({ url: WEIGHT_URL });
 
     await enterText('Weight', '5');
-    await press('Save weight');
+    await pressControl('Save weight');
 
     expect(screen.getByText('Enter a weight between 20 kg and 400 kg.')).toBeOnTheScreen();
     expect(await readValues(app)).toEqual([]);
@@ -105,7 +105,7 @@ describe('a weight', () => {
     await renderApp({ url: WEIGHT_URL, profile: US_PROFILE });
 
     await enterText('Weight', '30');
-    await press('Save weight');
+    await pressControl('Save weight');
 
     expect(screen.getByText('Enter a weight between 44.1 lb and 881.8 lb.')).toBeOnTheScreen();
   });
@@ -114,9 +114,9 @@ describe('a weight', () => {
     await renderApp({ url: WEIGHT_URL, profile: US_PROFILE });
 
     await enterText('Weight', '151');
-    await press('Save weight');
-    await press('Calendar', 'tab');
-    await press(/^Weight/);
+    await pressControl('Save weight');
+    await pressControl('Calendar', 'tab');
+    await pressControl(/^Weight/);
 
     expect(screen.getByDisplayValue('151')).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('a weight', () => {
     const app = await renderApp({ url: WEIGHT_URL, locale: GERMAN_LOCALE });
 
     await enterText('Weight', '82,5');
-    await press('Save weight');
+    await pressControl('Save weight');
 
     expect(await readValues(app)).toEqual([82.5]);
   });
@@ -183,8 +183,8 @@ describe('a weight', () => {
     const app = await renderApp({ url: `/log/metric?id=${yesterdayWeight.id}`, metrics });
 
     await pickDate(TODAY);
-    await press('Save weight');
-    await press(answer);
+    await pressControl('Save weight');
+    await pressControl(answer);
 
     expect(await readValues(app)).toEqual(expectedValues);
   });
@@ -199,7 +199,7 @@ describe('a stored entry', () => {
     const entry = buildMetric(type, value, TODAY);
     const app = await renderApp({ url: `/log/metric?id=${entry.id}`, metrics: [entry], profile });
 
-    await press(`Save ${type}`);
+    await pressControl(`Save ${type}`);
 
     expect(screen.getByText(/updated$/)).toBeOnTheScreen();
     expect(await readValues(app)).toEqual([value]);
@@ -208,9 +208,9 @@ describe('a stored entry', () => {
   it('opens for editing from the form of its day', async () => {
     const app = await renderApp({ url: WATER_URL, metrics: [buildMetric('water', 420, TODAY)] });
 
-    await press(/^420 ml/);
+    await pressControl(/^420 ml/);
     await enterText('Amount', '450');
-    await press('Save water');
+    await pressControl('Save water');
 
     expect(await readValues(app)).toEqual([450]);
   });
@@ -219,10 +219,10 @@ describe('a stored entry', () => {
     const entry = buildMetric('protein', 30, TODAY);
     const app = await renderApp({ url: `/log/metric?id=${entry.id}`, metrics: [entry] });
 
-    await press('Delete');
+    await pressControl('Delete');
     expect(await readValues(app)).toEqual([]);
 
-    await press('Undo');
+    await pressControl('Undo');
     expect(await readValues(app)).toEqual([30]);
   });
 
@@ -235,11 +235,11 @@ describe('a stored entry', () => {
 
 it('closes without a question when only the type was changed', async () => {
   const app = await renderApp();
-  await press('Add an entry');
-  await press('Water');
+  await pressControl('Add an entry');
+  await pressControl('Water');
 
-  await press('Protein', 'radio');
-  await press('Close');
+  await pressControl('Protein', 'radio');
+  await pressControl('Close');
 
   expect(app.getPathname()).toBe('/');
 });

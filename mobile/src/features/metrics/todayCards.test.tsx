@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMetric, buildProfile } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 const TODAY = '2027-01-11';
 
@@ -15,10 +15,10 @@ describe('the water tile', () => {
     await renderApp();
 
     for (const amount of ['500', '250']) {
-      await press('Add an entry');
-      await press('Water');
+      await pressControl('Add an entry');
+      await pressControl('Water');
       await enterText('Amount', amount);
-      await press('Save water');
+      await pressControl('Save water');
     }
 
     expect(getWaterTile('750 ml')).toHaveTextContent(/^750 ml/);
@@ -27,7 +27,7 @@ describe('the water tile', () => {
   it('logs the usual water in one tap', async () => {
     await renderApp();
 
-    await press('Add 250 ml of water');
+    await pressControl('Add 250 ml of water');
 
     expect(getWaterTile('250 ml')).toBeOnTheScreen();
   });
@@ -35,8 +35,8 @@ describe('the water tile', () => {
   it('takes back a mistaken tap on Undo', async () => {
     await renderApp();
 
-    await press('Add 250 ml of water');
-    await press('Undo');
+    await pressControl('Add 250 ml of water');
+    await pressControl('Undo');
 
     expect(getWaterTile('0 ml')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('the water tile', () => {
     const app = await renderApp();
     app.connection.failingSqlPattern = /^insert/i;
 
-    await press('Add 250 ml of water');
+    await pressControl('Add 250 ml of water');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
@@ -62,11 +62,11 @@ describe('the latest weight', () => {
   it('is logged in three taps plus typing', async () => {
     await renderApp();
 
-    await press('Add an entry');
-    await press('Weight');
+    await pressControl('Add an entry');
+    await pressControl('Weight');
     expect(screen.getByLabelText('Weight')).toHaveProp('autoFocus', true);
     await enterText('Weight', '88.5');
-    await press('Save weight');
+    await pressControl('Save weight');
 
     expect(
       screen.getByRole('button', { name: /^Latest weight: 88.5 kg, Today/ }),
@@ -83,7 +83,7 @@ describe('the latest weight', () => {
   it('is asked for when there is none', async () => {
     await renderApp();
 
-    await press(/^Log your first weight/);
+    await pressControl(/^Log your first weight/);
 
     expect(screen.getByRole('heading', { name: 'Log weight' })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { buildMetric, buildShot } from '@dev/testing/records';
 import { renderApp, restartApp } from '@dev/testing/renderApp';
 import type { TestOptions } from '@dev/testing/testContext';
 import { GERMAN_LOCALE } from '@dev/testing/testServices';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 async function startOnboarding(options: TestOptions = {}) {
   const app = await renderApp({
@@ -14,23 +14,23 @@ async function startOnboarding(options: TestOptions = {}) {
     configure: ({ notifier }) => (notifier.permission = 'undetermined'),
     ...options,
   });
-  await press('Get started');
+  await pressControl('Get started');
   return app;
 }
 
 async function chooseRegimen(medicationName: string, dose: string): Promise<void> {
-  await press(medicationName, 'radio');
-  await press(dose, 'radio');
-  await press('Continue');
+  await pressControl(medicationName, 'radio');
+  await pressControl(dose, 'radio');
+  await pressControl('Continue');
 }
 
 it('takes a new user to a first shot whose reminder survives a restart', async () => {
   const app = await startOnboarding();
   await chooseRegimen('Zepbound', '2.5 mg');
-  await press('Continue');
-  await press('Turn on reminders');
-  await press('Log shot');
-  await press('Save shot');
+  await pressControl('Continue');
+  await pressControl('Turn on reminders');
+  await pressControl('Log shot');
+  await pressControl('Save shot');
 
   await restartApp(app);
 
@@ -43,8 +43,8 @@ it('stores a daily pill and a start weight with a decimal comma', async () => {
 
   await chooseRegimen('Rybelsus', '3 mg');
   await enterText('Start weight (optional)', '92,5');
-  await press('Continue');
-  await press('Turn on reminders');
+  await pressControl('Continue');
+  await pressControl('Turn on reminders');
 
   expect(await app.database.read(findProfile)).toMatchObject({
     medication: { medicationId: 'rybelsus', form: 'oral' },
@@ -57,13 +57,13 @@ it('stores a daily pill and a start weight with a decimal comma', async () => {
 it('stores a medication outside the catalog', async () => {
   const app = await startOnboarding();
 
-  await press('Other', 'radio');
+  await pressControl('Other', 'radio');
   await enterText('Medication name', 'Retatrutide');
   await enterText('Dose', '1.5');
-  await press('Decrease days between doses');
-  await press('Continue');
-  await press('Continue');
-  await press('Turn on reminders');
+  await pressControl('Decrease days between doses');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Turn on reminders');
 
   expect(await app.database.read(findProfile)).toMatchObject({
     medication: { medicationId: 'other', customName: 'Retatrutide' },
@@ -75,9 +75,9 @@ it('stores a medication outside the catalog', async () => {
 it('skips the medication and dose for someone who has not started', async () => {
   const app = await startOnboarding();
 
-  await press('I haven’t started yet');
-  await press('Continue');
-  await press('Not now');
+  await pressControl('I haven’t started yet');
+  await pressControl('Continue');
+  await pressControl('Not now');
 
   expect(app.getPathname()).toBe('/');
   expect(await app.database.read(findProfile)).toMatchObject({ medication: null, doseMg: null });
@@ -86,8 +86,8 @@ it('skips the medication and dose for someone who has not started', async () => 
 it('preselects no dose', async () => {
   await startOnboarding();
 
-  await press('Wegovy', 'radio');
-  await press('Continue');
+  await pressControl('Wegovy', 'radio');
+  await pressControl('Continue');
 
   expect(screen.getByText('Choose or enter your dose.')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ it('states the weight range in the chosen unit', async () => {
   await chooseRegimen('Zepbound', '2.5 mg');
 
   await enterText('Start weight (optional)', '5');
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByText('Enter a weight between 44.1 lb and 881.8 lb.')).toBeOnTheScreen();
 });
@@ -108,10 +108,10 @@ it('prefills the dose and start weight from imported records', async () => {
     metrics: [buildMetric('weight', 99.79, '2026-10-01'), buildMetric('weight', 92, '2027-01-04')],
   });
 
-  await press('Wegovy', 'radio');
-  await press('Continue');
-  await press('Continue');
-  await press('Not now');
+  await pressControl('Wegovy', 'radio');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Not now');
 
   expect(await app.database.read(findProfile)).toMatchObject({ doseMg: 1.7, startWeightKg: 99.79 });
 });
@@ -121,8 +121,8 @@ it('keeps a medication that was chosen over the imported one', async () => {
     shots: [buildShot('2027-01-04', { medicationId: 'wegovy' })],
   });
   await chooseRegimen('Zepbound', '2.5 mg');
-  await press('Continue');
-  await press('Not now');
+  await pressControl('Continue');
+  await pressControl('Not now');
 
   await act(() => runShotEffects(app));
 
@@ -131,10 +131,10 @@ it('keeps a medication that was chosen over the imported one', async () => {
 
 it('warns of an interval inside the label’s minimum gap', async () => {
   await startOnboarding();
-  await press('Zepbound', 'radio');
+  await pressControl('Zepbound', 'radio');
 
   for (let pressCount = 0; pressCount < 5; pressCount += 1) {
-    await press('Decrease days between doses');
+    await pressControl('Decrease days between doses');
   }
 
   expect(screen.getByText(/at least 3 days between doses/)).toBeOnTheScreen();
@@ -143,7 +143,7 @@ it('warns of an interval inside the label’s minimum gap', async () => {
 it('offers Continue when an import has already chosen the medication', async () => {
   await startOnboarding({ shots: [buildShot('2027-01-04')] });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByText('Your current dose')).toBeOnTheScreen();
 });

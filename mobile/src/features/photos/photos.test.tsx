@@ -5,7 +5,7 @@ import { listPhotos } from '@/db/photoRepository';
 import { EMPTY_JPEG_BYTES } from '@dev/fakes/fakePhotoPicker';
 import { buildMetric } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
-import { enterText, pickDate, press } from '@dev/testing/userActions';
+import { enterText, pickDate, pressControl } from '@dev/testing/userActions';
 
 const url = '/progress?section=photos';
 
@@ -29,16 +29,16 @@ function renderWithPhotos(...photos: Photo[]): Promise<TestApp> {
 describe('adding a photo', () => {
   it('asks for nothing until the user chooses a source', async () => {
     const app = await renderApp({ url });
-    await press('Add photo');
+    await pressControl('Add photo');
     expect(app.photoPicker.requestedSources).toEqual([]);
   });
 
   it('shows it in the grid with the latest weight, and leaves no cache copy', async () => {
     const app = await renderApp({ url, metrics: [buildMetric('weight', 92.5, '2027-01-10')] });
     app.photoStore.hasCacheCopies = true;
-    await press('Add photo');
-    await press('Camera');
-    await press('Save photo');
+    await pressControl('Add photo');
+    await pressControl('Camera');
+    await pressControl('Save photo');
 
     expect(screen.getByRole('button', { name: 'Photo from Jan 11, 2027, 92.5 kg' })).toBeVisible();
     expect([...app.photoStore.files.values()]).toEqual([EMPTY_JPEG_BYTES]);
@@ -56,8 +56,8 @@ describe('adding a photo', () => {
       jpegBytes: EMPTY_JPEG_BYTES,
       takenOn: '2026-08-06',
     };
-    await press('Library');
-    await press('Save photo');
+    await pressControl('Library');
+    await pressControl('Save photo');
     expect(await app.database.read(listPhotos)).toMatchObject([
       { takenOn: '2026-08-06', weightKg: 100 },
     ]);
@@ -72,7 +72,7 @@ describe('adding a photo', () => {
 
   it('needs a picture', async () => {
     await renderApp({ url: '/log/photo' });
-    await press('Save photo');
+    await pressControl('Save photo');
     expect(screen.getByText('Take or choose a photo first.')).toBeOnTheScreen();
   });
 
@@ -80,35 +80,35 @@ describe('adding a photo', () => {
     const app = await renderApp({ url: '/log/photo' });
     const openSettings = jest.spyOn(app.systemLinks, 'openSettings');
     app.photoPicker.result = { status: 'denied' };
-    await press('Camera');
+    await pressControl('Camera');
     expect(screen.getByText('The camera is off for Pennant')).toBeOnTheScreen();
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('reports a picture that cannot be stored', async () => {
     const app = await renderApp({ url: '/log/photo' });
     app.photoStore.writeError = new Error('No space left on device');
-    await press('Library');
+    await pressControl('Library');
     expect(screen.getByText(/^Couldn’t add that picture/)).toBeOnTheScreen();
   });
 
   it('keeps the picture through a failed save', async () => {
     const app = await renderApp({ url: '/log/photo' });
-    await press('Library');
+    await pressControl('Library');
     app.connection.failingSqlPattern = /insert into "photos"/;
-    await press('Save photo');
+    await pressControl('Save photo');
     app.connection.failingSqlPattern = null;
-    await press('Save photo');
+    await pressControl('Save photo');
     const [photo] = await app.database.read(listPhotos);
     expect(await app.photoStore.listFileNames()).toEqual([photo?.fileName]);
   });
 
   it('deletes the file of a discarded form', async () => {
     const app = await renderApp({ url: '/log/photo' });
-    await press('Library');
-    await press('Close');
-    await press('Discard');
+    await pressControl('Library');
+    await pressControl('Close');
+    await pressControl('Discard');
     expect(app.photoStore.files.size).toBe(0);
   });
 });
@@ -116,17 +116,17 @@ describe('adding a photo', () => {
 describe('a saved photo', () => {
   it('opens in the viewer, which moves to the adjacent one', async () => {
     await renderWithPhotos(OLD_PHOTO, NEW_PHOTO);
-    await press(/^Photo from Jan 4/);
-    await press('Older photo');
+    await pressControl(/^Photo from Jan 4/);
+    await pressControl('Older photo');
     expect(screen.getByText('100 kg · 1 of 2')).toBeOnTheScreen();
   });
 
   it('loses its old file when the picture is replaced', async () => {
     const app = await renderWithPhotos(NEW_PHOTO);
-    await press(/^Photo from/);
-    await press('Edit photo');
-    await press('Library');
-    await press('Save photo');
+    await pressControl(/^Photo from/);
+    await pressControl('Edit photo');
+    await pressControl('Library');
+    await pressControl('Save photo');
 
     const [photo] = await app.database.read(listPhotos);
     expect(photo).toMatchObject({ takenOn: '2027-01-04', weightKg: 92.5 });
@@ -136,18 +136,18 @@ describe('a saved photo', () => {
 
   it('comes back with its file on Undo', async () => {
     const app = await renderWithPhotos(NEW_PHOTO);
-    await press(/^Photo from/);
-    await press('Delete photo');
+    await pressControl(/^Photo from/);
+    await pressControl('Delete photo');
     expect(await app.database.read(listPhotos)).toEqual([]);
-    await press('Undo');
+    await pressControl('Undo');
     expect(await app.database.read(listPhotos)).toEqual([NEW_PHOTO]);
     expect(await app.photoStore.listFileNames()).toEqual([NEW_PHOTO.fileName]);
   });
 
   it('loses its file once Undo is no longer offered', async () => {
     const app = await renderWithPhotos(NEW_PHOTO);
-    await press(/^Photo from/);
-    await press('Delete photo');
+    await pressControl(/^Photo from/);
+    await pressControl('Delete photo');
     await act(() => jest.advanceTimersByTimeAsync(60_000));
     await flushUpdates();
     expect(app.photoStore.files.size).toBe(0);
@@ -162,15 +162,15 @@ describe('a saved photo', () => {
 describe('before and after', () => {
   it('compares the oldest photo with the newest', async () => {
     await renderWithPhotos(OLD_PHOTO, MIDDLE_PHOTO, NEW_PHOTO);
-    await press('Compare');
+    await pressControl('Compare');
     expect(screen.getByText('−7.5 kg')).toBeOnTheScreen();
     expect(screen.getByText('17 weeks apart')).toBeOnTheScreen();
   });
 
   it('shows no change for a chosen photo without a weight', async () => {
     await renderWithPhotos(OLD_PHOTO, MIDDLE_PHOTO, NEW_PHOTO);
-    await press('Compare');
-    await press('Photo from Dec 28, 2026', 'radio');
+    await pressControl('Compare');
+    await pressControl('Photo from Dec 28, 2026', 'radio');
     expect(screen.getByText('7 days apart')).toBeOnTheScreen();
     expect(screen.queryByText(/^[−+]/)).toBeNull();
   });

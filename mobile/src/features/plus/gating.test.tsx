@@ -4,7 +4,7 @@ import { ALL_DATES } from '@/core/dates';
 import { listShots } from '@/db/shotRepository';
 import { renderApp, restartApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
-import { press, setAppState } from '@dev/testing/userActions';
+import { pressControl, setAppState } from '@dev/testing/userActions';
 
 const GATED_ROUTES = [
   ['/insights', 'Insights'],
@@ -20,13 +20,13 @@ const GATED_ROUTES = [
 it('opens the paywall for the library, while Log shot still works', async () => {
   const app = await renderApp({ url: '/learn' });
 
-  await press(/Research library/);
+  await pressControl(/Research library/);
   expect(app.getPathname()).toBe('/paywall');
 
-  await press('Close');
-  await press('Add an entry');
-  await press('Shot');
-  await press('Save shot');
+  await pressControl('Close');
+  await pressControl('Add an entry');
+  await pressControl('Shot');
+  await pressControl('Save shot');
   expect(await app.database.read((db) => listShots(db, ALL_DATES))).toHaveLength(1);
 });
 
@@ -35,7 +35,7 @@ it.each(GATED_ROUTES)('gates the deep link %s, then continues to it', async (url
   expect(app.getPathname()).toBe('/paywall');
   expect(screen.queryByRole('heading', { name: heading })).toBeNull();
 
-  await press('Start free trial');
+  await pressControl('Start free trial');
 
   expect(app.getPathname()).toBe(url);
   expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
@@ -44,7 +44,7 @@ it.each(GATED_ROUTES)('gates the deep link %s, then continues to it', async (url
 it('closes a deep link’s paywall to Today', async () => {
   const app = await renderApp({ url: '/library' });
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -84,8 +84,8 @@ it('returns to the locked screen after subscribing again', async () => {
   app.billing.expireEntitlement();
   await setAppState('active');
 
-  await press('See plans');
-  await press('Subscribe');
+  await pressControl('See plans');
+  await pressControl('Subscribe');
 
   expect(app.getPathname()).toBe('/library');
   expect(screen.getByText('Wegovy')).toBeOnTheScreen();
@@ -94,20 +94,20 @@ it('returns to the locked screen after subscribing again', async () => {
 it('makes no network request in a free user’s whole flow', async () => {
   const app = await renderApp();
 
-  await press('Add an entry');
-  await press('Shot');
-  await press('Save shot');
-  await press('Calendar', 'tab');
-  await press('Progress', 'tab');
-  await press('Learn', 'tab');
+  await pressControl('Add an entry');
+  await pressControl('Shot');
+  await pressControl('Save shot');
+  await pressControl('Calendar', 'tab');
+  await pressControl('Progress', 'tab');
+  await pressControl('Learn', 'tab');
   for (const feature of [/Insights/, /Research library/, /Match quiz/]) {
-    await press(feature);
-    await press('Close');
+    await pressControl(feature);
+    await pressControl('Close');
   }
-  await press(/Your medication’s warnings/);
-  await press('Back');
-  await press('Today', 'tab');
-  await press('Settings');
+  await pressControl(/Your medication’s warnings/);
+  await pressControl('Back');
+  await pressControl('Today', 'tab');
+  await pressControl('Settings');
   await setAppState('background');
   await setAppState('active');
   await restartApp(app, '/library/wegovy');

@@ -4,14 +4,14 @@ import type { FakeBillingState } from '@dev/fakeBilling';
 import { buildMedication, buildProfile } from '@dev/testing/records';
 import { flushUpdates, renderApp, restartApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
-import { press, setAppState } from '@dev/testing/userActions';
+import { pressControl, setAppState } from '@dev/testing/userActions';
 
 async function openPaywall(controls: Partial<FakeBillingState> = {}) {
   const app = await renderApp({
     url: '/learn',
     configure: ({ billing }) => billing.controls.setState(controls),
   });
-  await press(/Match quiz/);
+  await pressControl(/Match quiz/);
   return app;
 }
 
@@ -40,8 +40,8 @@ describe('the paywall', () => {
   it('buys the selected plan', async () => {
     const app = await openPaywall({ isTrialEligible: false });
 
-    await press(/Monthly/, 'radio');
-    await press('Subscribe');
+    await pressControl(/Monthly/, 'radio');
+    await pressControl('Subscribe');
 
     expect(app.entitlementStore.getState().entitlement.plan).toBe('monthly');
   });
@@ -69,17 +69,17 @@ describe('the paywall', () => {
   it('is replaced by the screen that was asked for', async () => {
     const app = await openPaywall();
 
-    await press('Start free trial');
+    await pressControl('Start free trial');
     expect(app.getPathname()).toBe('/quiz');
 
-    await press('Back');
+    await pressControl('Back');
     expect(app.getPathname()).toBe('/learn');
   });
 
   it('ignores a `next` that is not a gated screen', async () => {
     const app = await renderApp({ url: '/paywall?next=https://example.com' });
 
-    await press('Start free trial');
+    await pressControl('Start free trial');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -91,7 +91,7 @@ describe('the paywall', () => {
   ] as const)('explains a %s purchase and grants nothing', async (purchaseOutcome, title) => {
     const app = await openPaywall({ purchaseOutcome });
 
-    await press('Start free trial');
+    await pressControl('Start free trial');
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(app.entitlementStore.getState().status).toBe('inactive');
@@ -99,7 +99,7 @@ describe('the paywall', () => {
 
   it('continues once a pending purchase is approved', async () => {
     const app = await openPaywall({ purchaseOutcome: 'pending' });
-    await press('Start free trial');
+    await pressControl('Start free trial');
 
     app.billing.approvePendingPurchase();
     await setAppState('active');
@@ -110,7 +110,7 @@ describe('the paywall', () => {
   it('restores a purchase', async () => {
     const app = await openPaywall({ restorablePlan: 'yearly' });
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(app.getPathname()).toBe('/quiz');
   });
@@ -121,7 +121,7 @@ describe('the paywall', () => {
   ])('with isStoreReachable %s, a restore says “%s”', async (isStoreReachable, title) => {
     await openPaywall({ isStoreReachable });
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe('the paywall', () => {
     expect(screen.queryByRole('button', { name: /trial|Subscribe/ })).toBeNull();
 
     app.billing.controls.setState({ isStoreReachable: true });
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('the paywall', () => {
   ])('links to %s', async (label, expectedPathname) => {
     const app = await openPaywall();
 
-    await press(label);
+    await pressControl(label);
 
     expect(app.getPathname()).toBe(expectedPathname);
   });
@@ -187,7 +187,7 @@ describe('Settings', () => {
   it('links to the store’s management page', async () => {
     const app = await renderSubscriberApp('/settings');
 
-    await press('Manage or cancel');
+    await pressControl('Manage or cancel');
 
     expect(app.systemLinks.openedUrls).toEqual([app.billing.managementUrl]);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMetric, buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const history = {
   shots: [buildShot('2026-11-02')],
@@ -24,16 +24,16 @@ describe.each(['results', 'journey'])('a deep link to %s without Plus', (section
   test('opens the paywall only on a tap', async () => {
     const app = await renderApp({ url, ...history });
     expect(app.getPathname()).toBe('/progress');
-    await press('See Pennant Plus');
+    await pressControl('See Pennant Plus');
     expect(app.getPathname()).toBe('/paywall');
   });
 });
 
 test('a purchase continues to the results', async () => {
   await renderApp({ url: '/progress', ...history });
-  await press('Results', 'radio');
-  await press('See Pennant Plus');
-  await press('Start free trial');
+  await pressControl('Results', 'radio');
+  await pressControl('See Pennant Plus');
+  await pressControl('Start free trial');
   expect(await screen.findByLabelText('Total change: −10 kg')).toBeVisible();
 });
 
@@ -44,14 +44,14 @@ test('an unknown section shows the week', async () => {
 
 test('the section is kept across a visit to another tab', async () => {
   await renderApp({ url: '/progress' });
-  await press('Photos', 'radio');
-  await press('Today', 'tab');
-  await press('Progress', 'tab');
+  await pressControl('Photos', 'radio');
+  await pressControl('Today', 'tab');
+  await pressControl('Progress', 'tab');
   expect(screen.getByRole('radio', { name: 'Photos' })).toBeChecked();
 });
 
 test('the journey card opens from the header', async () => {
   const app = await renderApp({ url: '/progress' });
-  await press('Journey card');
+  await pressControl('Journey card');
   expect(app.getPathname()).toBe('/journey-card');
 });

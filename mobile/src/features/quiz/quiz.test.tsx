@@ -3,37 +3,37 @@ import { screen } from '@testing-library/react-native';
 import { findNewestQuizResult } from '@/db/quizResultRepository';
 import { restartApp } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/subscriber';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const MEDICATION_NAMES = /^(Ozempic|Wegovy|Mounjaro|Zepbound|Trulicity|Saxenda|Rybelsus)$/;
 
 async function startQuiz() {
   const app = await renderSubscriberApp('/quiz');
-  await press('Start the quiz');
+  await pressControl('Start the quiz');
   return app;
 }
 
 async function answerPreferenceQuestions(): Promise<void> {
   for (const answer of ['Losing weight', 'I’d prefer a shot', 'Once a week', 'It’s usually fine']) {
-    await press(answer, 'radio');
-    await press('Next');
+    await pressControl(answer, 'radio');
+    await pressControl('Next');
   }
 }
 
 /** Answers as someone with sleep apnea who wants a weekly shot for weight. */
 async function answerQuestions(thyroidAnswer = 'No'): Promise<void> {
   await answerPreferenceQuestions();
-  await press('Obstructive sleep apnea', 'checkbox');
+  await pressControl('Obstructive sleep apnea', 'checkbox');
   for (const answer of [thyroidAnswer, 'No', 'No']) {
-    await press('Next');
-    await press(answer, 'radio');
+    await pressControl('Next');
+    await pressControl(answer, 'radio');
   }
 }
 
 async function completeQuiz(thyroidAnswer?: string) {
   const app = await startQuiz();
   await answerQuestions(thyroidAnswer);
-  await press('See my matches');
+  await pressControl('See my matches');
   return app;
 }
 
@@ -55,19 +55,19 @@ it('does not preselect “None of these”', async () => {
 
 it('keeps the answer when going back', async () => {
   await startQuiz();
-  await press('Both', 'radio');
-  await press('Next');
+  await pressControl('Both', 'radio');
+  await pressControl('Next');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('radio', { name: 'Both' })).toBeChecked();
 });
 
 it('asks before discarding answers', async () => {
   await startQuiz();
-  await press('Both', 'radio');
+  await pressControl('Both', 'radio');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -105,7 +105,7 @@ it('puts the contraindication notice above the ranking', async () => {
 it('links a saved result to the library after a restart', async () => {
   const app = await restartApp(await completeQuiz(), '/quiz');
 
-  await press(/Zepbound/);
+  await pressControl(/Zepbound/);
 
   expect(app.getPathname()).toBe('/library/zepbound');
 });
@@ -114,11 +114,11 @@ it('keeps the answers when the save fails', async () => {
   const app = await startQuiz();
   await answerQuestions();
   app.connection.failingSqlPattern = /insert into "quiz_results"/;
-  await press('See my matches');
+  await pressControl('See my matches');
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
 
   app.connection.failingSqlPattern = null;
-  await press('See my matches');
+  await pressControl('See my matches');
 
   expect((await app.database.read(findNewestQuizResult))?.ranking[0]).toBe('zepbound');
 });

@@ -6,7 +6,7 @@ import { flushUpdates, renderApp, restartApp, type TestApp } from '@dev/testing/
 import { listReminderTimes } from '@dev/testing/schedules';
 import type { TestOptions } from '@dev/testing/testContext';
 import { setTimeZone } from '@dev/testing/timeZones';
-import { pickDate, pickTime, press, setAppState, setSwitch } from '@dev/testing/userActions';
+import { pickDate, pickTime, pressControl, setAppState, setSwitch } from '@dev/testing/userActions';
 
 /** Starts on January 11 at 10:00, by default after a shot on January 7. */
 function renderWithShot(options: TestOptions & { url?: string } = {}): Promise<TestApp> {
@@ -18,8 +18,8 @@ function renderWithPermission(permission: NotificationPermission): Promise<TestA
 }
 
 async function logShot(): Promise<void> {
-  await press('Log shot');
-  await press('Save shot');
+  await pressControl('Log shot');
+  await pressControl('Save shot');
 }
 
 async function tapReminder({ notifier }: TestApp, index: number): Promise<void> {
@@ -40,9 +40,9 @@ describe('a change to the shots', () => {
   it('keeps the upcoming reminder when an old shot is backfilled', async () => {
     const { notifier } = await renderWithShot();
 
-    await press('Log shot');
+    await pressControl('Log shot');
     await pickDate('2026-12-31');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(listReminderTimes(notifier)[0]).toBe('2027-01-14 09:00');
@@ -53,7 +53,7 @@ describe('a change to the shots', () => {
     const { notifier } = await renderApp({ shots: [shot], url: `/log/shot?id=${shot.id}` });
     expect(notifier.scheduled).not.toEqual([]);
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(notifier.scheduled).toEqual([]);
   });
@@ -84,7 +84,7 @@ describe('a scheduling failure', () => {
     });
 
     notifier.shouldFail = false;
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.queryByText('Reminders couldn’t be set')).toBeNull();
     expect(listReminderTimes(notifier)[0]).toBe('2027-01-14 09:00');
@@ -95,7 +95,7 @@ describe('the permission', () => {
   it('links to the system settings when denied', async () => {
     const { systemLinks } = await renderWithPermission('denied');
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(systemLinks.settingsOpenCount).toBe(1);
   });
@@ -113,7 +113,7 @@ describe('the permission', () => {
   it('can be requested from Today when not yet asked', async () => {
     const { notifier } = await renderWithPermission('undetermined');
 
-    await press('Remind me');
+    await pressControl('Remind me');
 
     expect(listReminderTimes(notifier)[0]).toBe('2027-01-14 09:00');
   });
@@ -121,7 +121,7 @@ describe('the permission', () => {
   it('is no longer asked for once the user declines reminders', async () => {
     await renderWithPermission('denied');
 
-    await press('No reminders');
+    await pressControl('No reminders');
 
     expect(screen.queryByText('Reminders are off')).toBeNull();
   });
@@ -150,7 +150,7 @@ describe('a tap', () => {
     });
     expect(app.getPathname()).toBe('/log/shot');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -161,7 +161,7 @@ describe('the reminder settings', () => {
     const { notifier } = await renderWithShot({ url: '/schedule' });
 
     await pickTime('18:30', 'Reminder time');
-    await press('24 hours before', 'radio');
+    await pressControl('24 hours before', 'radio');
 
     expect(listReminderTimes(notifier)[0]).toBe('2027-01-13 18:30');
   });

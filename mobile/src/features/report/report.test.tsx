@@ -4,24 +4,24 @@ import { MAX_QUESTION_COUNT, MAX_QUESTION_LENGTH } from '@/core/records/visitQue
 import { upsertVisitQuestion } from '@/db/visitQuestionRepository';
 import { buildMetric, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { renderApp, restartApp } from '@dev/testing/renderApp';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 const url = '/report';
 const QUESTION = 'Is this much nausea normal?';
 
 async function addQuestion(text: string): Promise<void> {
-  await press('Add question');
+  await pressControl('Add question');
   await enterText('Question', text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 describe('provider report', () => {
   it('opens from the journey card and shares a PDF of the chosen period', async () => {
     const shots = ['2026-11-05', '2026-12-31', '2027-01-07'].map((date) => buildShot(date));
     const app = await renderApp({ url: '/journey-card', shots });
-    await press(/^Full report/);
-    await press('Last month', 'radio');
-    await press('Share PDF');
+    await pressControl(/^Full report/);
+    await pressControl('Last month', 'radio');
+    await pressControl('Share PDF');
 
     expect(screen.getByText('2 doses · 100% on time')).toBeOnTheScreen();
     expect(app.printer.jobs[0]?.html).toContain('Dec 12, 2026 – Jan 11, 2027');
@@ -39,7 +39,7 @@ describe('provider report', () => {
       sideEffects: [buildSideEffect('2027-01-08', { kind: text })],
     });
     await addQuestion(text);
-    await press('Preview and print');
+    await pressControl('Preview and print');
 
     expect(app.printer.jobs[0]?.html).toContain('<li>&#60;img src=x&#62;</li>');
     expect(app.printer.jobs[0]?.html).not.toContain('<img');
@@ -48,7 +48,7 @@ describe('provider report', () => {
   it('reports a PDF that cannot be created', async () => {
     const app = await renderApp({ url });
     app.printer.error = new Error('Rendering failed');
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(screen.getByText(/^Couldn’t share the report/)).toBeOnTheScreen();
   });
 });
@@ -64,10 +64,10 @@ describe('visit questions', () => {
   it('can be deleted and restored with Undo', async () => {
     await renderApp({ url });
     await addQuestion(QUESTION);
-    await press(QUESTION);
-    await press('Delete');
+    await pressControl(QUESTION);
+    await pressControl('Delete');
     expect(screen.queryByText(QUESTION)).toBeNull();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import {
 } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import type { TestOptions } from '@dev/testing/testContext';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const metrics = [
   buildMetric('weight', 100, '2026-11-02'),
@@ -29,7 +29,7 @@ function renderResults(options: TestOptions) {
 
 test('without weights, it offers to log one', async () => {
   const app = await renderResults({});
-  await press('Log weight');
+  await pressControl('Log weight');
   expect(app.getPathname()).toBe('/log/metric');
 });
 
@@ -47,7 +47,7 @@ test('all time counts from the start weight', async () => {
 
 test('a shorter range counts and draws only its own weights', async () => {
   await renderResults({ metrics });
-  await press('1 month', 'radio');
+  await pressControl('1 month', 'radio');
   expect(screen.getByLabelText('Change: −6 kg')).toBeVisible();
   const name = 'Weight chart: 96 kg on Dec 14, 2026 to 90 kg on Jan 11, 2027';
   expect(screen.getByRole('img', { name })).toBeVisible();
@@ -117,7 +117,7 @@ describe('patterns', () => {
     await renderResults({ shots: shotDates.map((date) => buildShot(date)), sideEffects });
     expect(screen.getByText('Last 4 shots')).toBeVisible();
     expect(screen.getByText('Most often 1 day after a shot, from 4 entries.')).toBeVisible();
-    await press('Fatigue', 'radio');
+    await pressControl('Fatigue', 'radio');
     expect(screen.getByText('Most often on shot day, from 3 entries.')).toBeVisible();
   });
 

@@ -4,7 +4,7 @@ import { countShots } from '@/db/shotRepository';
 import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildDateSeries, listReminderTimes } from '@dev/testing/schedules';
-import { press, setAppState } from '@dev/testing/userActions';
+import { pressControl, setAppState } from '@dev/testing/userActions';
 
 function buildShots(firstDate: string, gaps: number[]) {
   return buildDateSeries(firstDate, gaps).map((date) => buildShot(date));
@@ -22,8 +22,8 @@ describe('the prediction', () => {
     const { notifier } = await renderApp();
     expect(screen.getByText('Log your first shot')).toBeOnTheScreen();
 
-    await press('Log shot');
-    await press('Save shot');
+    await pressControl('Log shot');
+    await pressControl('Save shot');
 
     expect(screen.getByText('Next shot in 7 days')).toBeOnTheScreen();
     expect(screen.getByText('Mon, Jan 18')).toBeOnTheScreen();
@@ -84,8 +84,8 @@ describe('the countdown', () => {
   it('leads to the shot history', async () => {
     const app = await renderAfterShot('zepbound', '2027-01-07');
 
-    await press(/Next shot/);
-    await press(/Shot history/);
+    await pressControl(/Next shot/);
+    await pressControl(/Shot history/);
 
     expect(app.getPathname()).toBe('/shots');
   });
@@ -122,7 +122,7 @@ describe('the countdown', () => {
   ])('offers "%s" to a user who has not started', async (label, expectedPathname) => {
     const app = await renderApp({ profile: buildProfile({ medication: null, doseMg: null }) });
 
-    await press(label);
+    await pressControl(label);
 
     expect(app.getPathname()).toBe(expectedPathname);
   });
@@ -152,7 +152,7 @@ describe('missed-dose help', () => {
   it('moves the prediction and the reminder on a skip, and stores no shot', async () => {
     const app = await renderAfterShot('zepbound', '2027-01-02');
 
-    await press('Mark as skipped');
+    await pressControl('Mark as skipped');
 
     expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
     expect(listReminderTimes(app.notifier)[0]).toBe('2027-01-16 09:00');
@@ -162,8 +162,8 @@ describe('missed-dose help', () => {
   it('returns when the skip is undone', async () => {
     await renderAfterShot('zepbound', '2027-01-02');
 
-    await press('Mark as skipped');
-    await press('Undo');
+    await pressControl('Mark as skipped');
+    await pressControl('Undo');
 
     expect(screen.getByText('Shot was due')).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe('missed-dose help', () => {
   it('still asks for a call after two missed Wegovy shots are skipped', async () => {
     await renderAfterShot('wegovy', '2026-12-24');
 
-    await press('Mark as skipped');
+    await pressControl('Mark as skipped');
 
     expect(screen.getByText('Thu, Jan 14')).toBeOnTheScreen();
     expect(screen.getByText('Call your provider before your next dose')).toBeOnTheScreen();

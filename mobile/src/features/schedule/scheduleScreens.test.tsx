@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildShot } from '@dev/testing/records';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
 import { listReminderTimes } from '@dev/testing/schedules';
-import { pickDate, press } from '@dev/testing/userActions';
+import { pickDate, pressControl } from '@dev/testing/userActions';
 
 const TEN_DAY_HISTORY = ['2026-12-18', '2026-12-28', '2027-01-07'];
 
@@ -12,8 +12,8 @@ function renderSchedule(shotDates: string[]) {
 }
 
 async function chooseMode(name: RegExp): Promise<void> {
-  await press(/Change schedule/);
-  await press(name, 'radio');
+  await pressControl(/Change schedule/);
+  await pressControl(name, 'radio');
 }
 
 describe('the schedule', () => {
@@ -21,9 +21,9 @@ describe('the schedule', () => {
     const { notifier } = await renderSchedule(['2027-01-07', '2027-01-10']);
 
     await chooseMode(/Fixed weekdays/);
-    await press('Sunday', 'checkbox');
-    await press('Thursday', 'checkbox');
-    await press('Save');
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Thursday', 'checkbox');
+    await pressControl('Save');
 
     expect(screen.getByText('Thu, Jan 14')).toBeOnTheScreen();
     expect(listReminderTimes(notifier).slice(0, 3)).toEqual([
@@ -37,7 +37,7 @@ describe('the schedule', () => {
     const app = await renderSchedule(['2027-01-07']);
 
     await chooseMode(/Fixed weekdays/);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/schedule/edit');
@@ -47,8 +47,8 @@ describe('the schedule', () => {
     await renderSchedule(['2027-01-07']);
 
     await chooseMode(/Fixed weekdays/);
-    await press('Saturday', 'checkbox');
-    await press('Sunday', 'checkbox');
+    await pressControl('Saturday', 'checkbox');
+    await pressControl('Sunday', 'checkbox');
 
     expect(screen.getByText(/at least 3 days between doses/)).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('the schedule', () => {
     await renderSchedule(TEN_DAY_HISTORY);
 
     await chooseMode(/Fixed interval/);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Thu, Jan 14')).toBeOnTheScreen();
   });
@@ -65,9 +65,9 @@ describe('the schedule', () => {
   it('restarts the history when the usual interval changes', async () => {
     await renderSchedule(TEN_DAY_HISTORY);
 
-    await press(/Change schedule/);
-    await press('Increase days between doses');
-    await press('Save');
+    await pressControl(/Change schedule/);
+    await pressControl('Increase days between doses');
+    await pressControl('Save');
 
     expect(screen.getByText('Every 8 days, from your settings')).toBeOnTheScreen();
   });
@@ -75,9 +75,9 @@ describe('the schedule', () => {
 
 describe('the next dose', () => {
   async function moveNextDose(date: string): Promise<void> {
-    await press(/Move next dose/);
+    await pressControl(/Move next dose/);
     await pickDate(date, 'New date');
-    await press('Save');
+    await pressControl('Save');
   }
 
   it('moves with its reminder', async () => {
@@ -93,7 +93,7 @@ describe('the next dose', () => {
     await renderSchedule(['2027-01-07']);
 
     await moveNextDose('2027-01-16');
-    await press('Undo the move');
+    await pressControl('Undo the move');
 
     expect(screen.getByText('Thu, Jan 14')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('the next dose', () => {
     fireEvent.press(skipButton);
     await flushUpdates();
     expect(screen.getByText('Thu, Jan 21')).toBeOnTheScreen();
-    await press('Undo the skip');
+    await pressControl('Undo the skip');
 
     expect(screen.getByText('Thu, Jan 14')).toBeOnTheScreen();
   });

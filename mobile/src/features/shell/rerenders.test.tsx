@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDemoHistory } from '@dev/demoHistory';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, press } from '@dev/testing/userActions';
+import { enterText, pressControl } from '@dev/testing/userActions';
 
 const HISTORY = buildDemoHistory('2027-01-11', 6);
 
@@ -36,7 +36,7 @@ it('re-renders only the tiles and the week totals when water is added', async ()
       sideEffects: () => screen.getByText('Recent side effects'),
       tabBar: () => screen.getByText('Calendar'),
     },
-    () => press(/^Add .* water/),
+    () => pressControl(/^Add .* water/),
   );
 
   expect(names).toEqual(['tiles', 'weekTotals']);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@dev/testing/renderApp';
-import { press, setAppState } from '@dev/testing/userActions';
+import { pressControl, setAppState } from '@dev/testing/userActions';
 
 it('opens on Today for a user with a profile', async () => {
   await renderApp();
@@ -27,7 +27,7 @@ it('updates the date on foreground', async () => {
 it('offers each kind of entry behind the add button', async () => {
   await renderApp();
 
-  await press('Add an entry');
+  await pressControl('Add an entry');
 
   for (const name of ['Shot', 'Weight', 'Side effect', 'Photo', 'Fiber']) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -46,7 +46,7 @@ it('updates the date at midnight', async () => {
 it('leads back to Today from an unknown link', async () => {
   const app = await renderApp({ url: '/unknown' });
 
-  await press('Go to Today');
+  await pressControl('Go to Today');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -54,7 +54,7 @@ it('leads back to Today from an unknown link', async () => {
 it('leads back to onboarding from a page that a link opened on a fresh install', async () => {
   const app = await renderApp({ profile: null, url: '/privacy' });
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe('/onboarding');
 });

@@ -4,7 +4,7 @@ import { buildShot } from '@dev/testing/records';
 import { flushUpdates, mountApp, renderApp } from '@dev/testing/renderApp';
 import { createSeededServices } from '@dev/testing/testContext';
 import { createTestServices } from '@dev/testing/testServices';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 const FAILURE_TITLE = 'Pennant couldn’t open your data';
 
@@ -15,7 +15,7 @@ it('offers a retry when the database fails to open, and keeps its records', asyn
   await screen.findByText(FAILURE_TITLE);
 
   services.connection.failingSqlPattern = null;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Thu, Jan 14')).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ it('completes an interrupted migration on retry', async () => {
   await screen.findByText(FAILURE_TITLE);
 
   services.connection.failingSqlPattern = null;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Welcome to Pennant')).toBeOnTheScreen();
 });

@@ -7,15 +7,15 @@ import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { GERMAN_LOCALE } from '@dev/testing/testServices';
 import { setTimeZone } from '@dev/testing/timeZones';
-import { enterText, pickTime, press } from '@dev/testing/userActions';
+import { enterText, pickTime, pressControl } from '@dev/testing/userActions';
 
 function readShots(app: TestApp) {
   return app.database.read((db) => listShots(db, ALL_DATES));
 }
 
 async function chooseOtherMedication(name: string, doseText: string): Promise<void> {
-  await press('Change medication');
-  await press('Other', 'radio');
+  await pressControl('Change medication');
+  await pressControl('Other', 'radio');
   await enterText('Medication name', name);
   await enterText('Dose', doseText);
 }
@@ -24,8 +24,8 @@ describe('logging a shot', () => {
   it('stores the usual shot in two taps from Today', async () => {
     const app = await renderApp({ shots: [buildShot('2027-01-04', { site: 'abd_l' })] });
 
-    await press('Log shot');
-    await press('Save shot');
+    await pressControl('Log shot');
+    await pressControl('Save shot');
 
     expect(app.getPathname()).toBe('/');
     expect((await readShots(app))[1]).toMatchObject({
@@ -40,12 +40,12 @@ describe('logging a shot', () => {
   it('stores each field that the user sets', async () => {
     const app = await renderApp({ url: '/log/shot' });
 
-    await press('5 mg', 'radio');
-    await press('Thigh, right', 'radio');
+    await pressControl('5 mg', 'radio');
+    await pressControl('Thigh, right', 'radio');
     fireEvent(screen.getByLabelText('Pain'), 'valueChange', 3);
     await pickTime('07:30');
     await enterText('Note', ' Stung a little ');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     const takenAt = new Date('2027-01-11T07:30').getTime();
     expect(await readShots(app)).toMatchObject([
@@ -69,7 +69,7 @@ describe('logging a shot', () => {
     const app = await renderApp({ profile, url: '/log/shot' });
     expect(screen.queryByText('Injection site')).toBeNull();
 
-    await press('Save pill');
+    await pressControl('Save pill');
 
     expect(await readShots(app)).toMatchObject([{ form: 'oral', site: 'none' }]);
   });
@@ -77,9 +77,9 @@ describe('logging a shot', () => {
   it('reads a dose with a decimal comma', async () => {
     const app = await renderApp({ locale: GERMAN_LOCALE, url: '/log/shot' });
 
-    await press('Other dose');
+    await pressControl('Other dose');
     await enterText('Dose', '1,125');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(await readShots(app)).toMatchObject([{ doseMg: 1.125 }]);
   });
@@ -126,9 +126,9 @@ describe('a shot that is not saved', () => {
   it('shows an inline error for a dose out of range', async () => {
     const app = await renderApp({ url: '/log/shot' });
 
-    await press('Other dose');
+    await pressControl('Other dose');
     await enterText('Dose', '51');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(screen.getByText('Enter a dose above 0 and up to 50 mg.')).toBeOnTheScreen();
     expect(await readShots(app)).toEqual([]);
@@ -138,7 +138,7 @@ describe('a shot that is not saved', () => {
     const app = await renderApp({ url: '/log/shot' });
 
     await pickTime('11:01');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(screen.getByText('That time is in the future.')).toBeOnTheScreen();
     expect(await readShots(app)).toEqual([]);
@@ -147,9 +147,9 @@ describe('a shot that is not saved', () => {
   it('stays open when the user declines the duplicate question', async () => {
     const app = await renderApp({ shots: [buildShot('2027-01-11')], url: '/log/shot' });
 
-    await press('Save shot');
+    await pressControl('Save shot');
     expect(screen.getByText(/already logged Zepbound.*Today, 8:00/)).toBeOnTheScreen();
-    await press('Go back');
+    await pressControl('Go back');
 
     expect(app.getPathname()).toBe('/log/shot');
     expect(await readShots(app)).toHaveLength(1);
@@ -160,7 +160,7 @@ describe('a shot that is not saved', () => {
     await enterText('Note', 'Kept');
     app.connection.failingSqlPattern = /^insert/;
 
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Kept');
@@ -170,9 +170,9 @@ describe('a shot that is not saved', () => {
     const app = await renderApp({ url: '/log/shot' });
     await enterText('Note', 'Unsaved');
 
-    await press('Close');
+    await pressControl('Close');
     expect(app.getPathname()).toBe('/log/shot');
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -182,10 +182,10 @@ describe('the current medication', () => {
   it('follows the newest shot and says so', async () => {
     const app = await renderApp({ url: '/log/shot' });
 
-    await press('Change medication');
-    await press('Saxenda', 'radio');
-    await press('0.6 mg', 'radio');
-    await press('Save shot');
+    await pressControl('Change medication');
+    await pressControl('Saxenda', 'radio');
+    await pressControl('0.6 mg', 'radio');
+    await pressControl('Save shot');
 
     expect(screen.getByText('Your current medication is now Saxenda, 0.6 mg')).toBeOnTheScreen();
     expect(await app.database.read(findProfile)).toMatchObject({ doseMg: 0.6, intervalDays: 1 });
@@ -199,7 +199,7 @@ describe('the current medication', () => {
       url: `/log/shot?id=${newestShot.id}`,
     });
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(await app.database.read(findProfile)).toMatchObject({ doseMg: 2.5 });
   });
@@ -211,8 +211,8 @@ describe('the current medication', () => {
     const app = await renderApp({ url: '/log/shot' });
     await chooseOtherMedication('B12', '1');
 
-    await press('Save shot');
-    await press(answer);
+    await pressControl('Save shot');
+    await pressControl(answer);
 
     expect(await app.database.read(findProfile)).toMatchObject({ medication: { medicationId } });
   });
@@ -222,9 +222,9 @@ describe('the shot history', () => {
   it('shows an edit after going back', async () => {
     await renderApp({ shots: [buildShot('2027-01-04')], url: '/shots' });
 
-    await press(/Mon, Jan 4/);
-    await press('Thigh, left', 'radio');
-    await press('Save shot');
+    await pressControl(/Mon, Jan 4/);
+    await pressControl('Thigh, left', 'radio');
+    await pressControl('Save shot');
 
     expect(screen.getByText(/Zepbound · 8:00.AM.Thigh, left/)).toBeOnTheScreen();
   });
@@ -232,11 +232,11 @@ describe('the shot history', () => {
   it('restores a deleted shot on Undo', async () => {
     const shot = buildShot('2027-01-04', { note: 'First one' });
     const app = await renderApp({ shots: [shot], url: '/shots' });
-    await press(/Mon, Jan 4/);
-    await press('Delete');
+    await pressControl(/Mon, Jan 4/);
+    await pressControl('Delete');
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readShots(app)).toEqual([shot]);
   });
@@ -248,7 +248,7 @@ describe('the shot history', () => {
     const app = await renderApp({ shots: [shot], url: `/log/shot?id=${shot.id}` });
 
     await enterText('Note', 'Taken abroad');
-    await press('Save shot');
+    await pressControl('Save shot');
 
     expect(await readShots(app)).toEqual([{ ...shot, note: 'Taken abroad' }]);
   });

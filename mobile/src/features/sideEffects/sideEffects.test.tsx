@@ -5,7 +5,7 @@ import { listSideEffects } from '@/db/sideEffectRepository';
 import { buildSideEffect } from '@dev/testing/records';
 import { flushUpdates, renderApp, type TestApp } from '@dev/testing/renderApp';
 import { setTimeZone } from '@dev/testing/timeZones';
-import { enterText, pickTime, press, setAppState } from '@dev/testing/userActions';
+import { enterText, pickTime, pressControl, setAppState } from '@dev/testing/userActions';
 
 const TODAY = '2027-01-11';
 const FORM_URL = '/log/side-effect';
@@ -16,18 +16,18 @@ function readSideEffects({ database }: TestApp) {
 }
 
 async function saveCustomKind(name: string): Promise<void> {
-  await press('Other', 'radio');
+  await pressControl('Other', 'radio');
   await enterText('Name', name);
-  await press('Save side effect');
+  await pressControl('Save side effect');
 }
 
 describe('a new side effect', () => {
   it('takes three taps from Today at the default severity', async () => {
     await renderApp();
 
-    await press('Log side effect');
-    await press('Nausea', 'radio');
-    await press('Save side effect');
+    await pressControl('Log side effect');
+    await pressControl('Nausea', 'radio');
+    await pressControl('Save side effect');
 
     expect(screen.getByRole('button', { name: 'Nausea' })).toHaveTextContent(/Today.*Mild/);
   });
@@ -35,10 +35,10 @@ describe('a new side effect', () => {
   it('takes four taps from Today at another severity', async () => {
     await renderApp();
 
-    await press('Log side effect');
-    await press('Heartburn', 'radio');
-    await press('3, Moderate', 'radio');
-    await press('Save side effect');
+    await pressControl('Log side effect');
+    await pressControl('Heartburn', 'radio');
+    await pressControl('3, Moderate', 'radio');
+    await pressControl('Save side effect');
 
     expect(screen.getByRole('button', { name: 'Heartburn' })).toHaveTextContent(/Moderate/);
   });
@@ -46,10 +46,10 @@ describe('a new side effect', () => {
   it('stores its time and note', async () => {
     const app = await renderApp({ url: FORM_URL });
 
-    await press('Fatigue', 'radio');
+    await pressControl('Fatigue', 'radio');
     await pickTime('07:30');
     await enterText('Note', ' After breakfast ');
-    await press('Save side effect');
+    await pressControl('Save side effect');
 
     expect(await readSideEffects(app)).toMatchObject([
       { occurredAt: Date.parse('2027-01-11T07:30Z'), note: 'After breakfast' },
@@ -59,7 +59,7 @@ describe('a new side effect', () => {
   it('needs a kind', async () => {
     await renderApp({ url: FORM_URL });
 
-    await press('Save side effect');
+    await pressControl('Save side effect');
 
     expect(screen.getByText('Choose a side effect.')).toBeOnTheScreen();
   });
@@ -67,9 +67,9 @@ describe('a new side effect', () => {
   it('is refused at a future time', async () => {
     const app = await renderApp({ url: FORM_URL });
 
-    await press('Nausea', 'radio');
+    await pressControl('Nausea', 'radio');
     await pickTime('10:05');
-    await press('Save side effect');
+    await pressControl('Save side effect');
 
     expect(screen.getByText('That time is in the future.')).toBeOnTheScreen();
     expect(await readSideEffects(app)).toEqual([]);
@@ -81,7 +81,7 @@ describe('a custom kind', () => {
     await renderApp({ url: FORM_URL });
 
     await saveCustomKind('Dizziness');
-    await press('Add a side effect');
+    await pressControl('Add a side effect');
 
     expect(screen.getByRole('radio', { name: 'Dizziness' })).toBeOnTheScreen();
   });
@@ -111,8 +111,8 @@ describe('a stored side effect', () => {
     setTimeZone('Pacific/Auckland');
     const app = await renderApp(options);
 
-    await press('3, Moderate', 'radio');
-    await press('Save side effect');
+    await pressControl('3, Moderate', 'radio');
+    await pressControl('Save side effect');
 
     expect(await readSideEffects(app)).toEqual([{ ...sideEffect, severity: 3, importId: null }]);
   });
@@ -120,10 +120,10 @@ describe('a stored side effect', () => {
   it('is deleted, and comes back unchanged on Undo', async () => {
     const app = await renderApp(options);
 
-    await press('Delete');
+    await pressControl('Delete');
     expect(await readSideEffects(app)).toEqual([]);
 
-    await press('Undo');
+    await pressControl('Undo');
     expect(await readSideEffects(app)).toEqual([sideEffect]);
   });
 });
@@ -135,7 +135,7 @@ describe('the urgent banner', () => {
     await renderApp({ sideEffects: [severeVomiting] });
     expect(screen.getByText(/^You logged severe vomiting/)).toBeOnTheScreen();
 
-    await press('When to get help');
+    await pressControl('When to get help');
 
     expect(screen.getByText('Trouble breathing or swallowing')).toBeOnTheScreen();
   });
@@ -172,17 +172,17 @@ describe('the form', () => {
   it('gives advice as soon as the severity is urgent', async () => {
     await renderApp({ url: FORM_URL });
 
-    await press('5, Very severe', 'radio');
+    await pressControl('5, Very severe', 'radio');
 
     expect(screen.getByText('A symptom this strong needs medical advice')).toBeOnTheScreen();
   });
 
   it('keeps its values during a visit to the red flags', async () => {
     await renderApp({ url: FORM_URL });
-    await press('Abdominal pain', 'radio');
+    await pressControl('Abdominal pain', 'radio');
 
-    await press(/^When to get help/);
-    await press('Back');
+    await pressControl(/^When to get help/);
+    await pressControl('Back');
 
     expect(screen.getByRole('radio', { name: 'Abdominal pain' })).toBeChecked();
   });

@@ -5,7 +5,7 @@ import { upsertSupply } from '@/db/supplyRepository';
 import { buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildSupply, listReminderTimes } from '@dev/testing/schedules';
-import { enterText, pickDate, press, setSwitch } from '@dev/testing/userActions';
+import { enterText, pickDate, pressControl, setSwitch } from '@dev/testing/userActions';
 
 const BOX_COUNT_LABEL = 'Pens, vials or syringes in the box';
 
@@ -27,10 +27,10 @@ it('is absent from Today until a supply is added', async () => {
 it('shows the doses left and the run-out date of a new box, with a refill reminder', async () => {
   const { notifier } = await renderSupply('/supply');
 
-  await press('Add supply');
+  await pressControl('Add supply');
   await enterText(BOX_COUNT_LABEL, '4');
-  await press('3 days', 'radio');
-  await press('Save');
+  await pressControl('3 days', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByText('4 shots left')).toBeOnTheScreen();
   expect(screen.getByText('Refill needed by Mon, Feb 8')).toBeOnTheScreen();
@@ -41,8 +41,8 @@ it('counts down on Today when a shot is logged', async () => {
   await renderSupply('/', buildSupply());
   expect(screen.getByText('3 shots left')).toBeOnTheScreen();
 
-  await press('Log shot');
-  await press('Save shot');
+  await pressControl('Log shot');
+  await pressControl('Save shot');
 
   expect(screen.getByText('2 shots left')).toBeOnTheScreen();
 });
@@ -50,12 +50,12 @@ it('counts down on Today when a shot is logged', async () => {
 it('dates the label’s limit from the first use of a pen', async () => {
   await renderSupply('/supply');
 
-  await press('Add supply');
-  await press('Multi-dose pen', 'radio');
+  await pressControl('Add supply');
+  await pressControl('Multi-dose pen', 'radio');
   await enterText('Doses in the pen', '4');
   await setSwitch('Already started', true);
   await pickDate('2027-01-04', 'First used');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('3 of 4 left')).toBeOnTheScreen();
   expect(screen.getByText('Opened, use by Feb 3, 2027')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ it.each(['0', '2.5', '366'])('rejects a dose count of %s', async (text) => {
   await renderSupply('/supply/edit');
 
   await enterText(BOX_COUNT_LABEL, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a whole number from 1 to 365.')).toBeOnTheScreen();
 });
@@ -82,8 +82,8 @@ it('cancels the refill reminder with the deleted supply', async () => {
   const refillReminder: unknown = expect.objectContaining({ title: 'Time to plan a refill' });
   expect(notifier.scheduled).toContainEqual(refillReminder);
 
-  await press(/3 of 4 left/);
-  await press('Delete');
+  await pressControl(/3 of 4 left/);
+  await pressControl('Delete');
 
   expect(screen.getByText('Never run out')).toBeOnTheScreen();
   expect(notifier.scheduled).not.toContainEqual(refillReminder);

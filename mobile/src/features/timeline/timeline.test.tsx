@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildMetric, buildProfile, buildShot } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import type { TestOptions } from '@dev/testing/testContext';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 function renderTimeline(options: TestOptions) {
   return renderApp({
@@ -15,13 +15,13 @@ function renderTimeline(options: TestOptions) {
 
 test('an empty journey offers to log a shot', async () => {
   const app = await renderTimeline({});
-  await press('Log shot');
+  await pressControl('Log shot');
   expect(app.getPathname()).toBe('/log/shot');
 });
 
 test('an empty journey offers to log a weight to someone who has not started', async () => {
   const app = await renderTimeline({ profile: buildProfile({ medication: null, doseMg: null }) });
-  await press('Log weight');
+  await pressControl('Log weight');
   expect(app.getPathname()).toBe('/log/metric');
 });
 
@@ -53,8 +53,8 @@ test('deleting a shot opened from the journey corrects the events', async () => 
   await renderTimeline({
     shots: [buildShot('2026-12-28'), buildShot('2027-01-04', { doseMg: 5 })],
   });
-  await press(/^First shot/);
-  await press('Delete');
+  await pressControl(/^First shot/);
+  await pressControl('Delete');
   expect(screen.getByText('First shot')).toBeVisible();
   expect(screen.queryByText('Dose increased')).toBeNull();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMetric, buildProfile, buildShot, buildSideEffect } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
-import { press } from '@dev/testing/userActions';
+import { pressControl } from '@dev/testing/userActions';
 
 // Today is Monday, January 11, the second day of a week that starts on Sunday.
 const url = '/progress';
@@ -10,7 +10,7 @@ const url = '/progress';
 test('a week without entries offers to log a shot', async () => {
   const app = await renderApp({ url });
   expect(screen.getByText('A fresh week')).toBeVisible();
-  await press('Log shot');
+  await pressControl('Log shot');
   expect(app.getPathname()).toBe('/log/shot');
 });
 
@@ -67,9 +67,9 @@ test('side effects are counted by kind and against the week before', async () =>
 test('weeks page from the current one back to that of the first entry', async () => {
   await renderApp({ url, shots: [buildShot('2026-12-31')] });
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
-  await press('Previous week');
+  await pressControl('Previous week');
   expect(screen.getByText('Nothing logged that week')).toBeVisible();
-  await press('Previous week');
+  await pressControl('Previous week');
   expect(screen.getByText('Dec 27, 2026 – Jan 2, 2027')).toBeVisible();
   expect(screen.getByRole('img', { name: 'Logged on Thursday' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
@@ -82,6 +82,6 @@ test('a failed load can be retried', async () => {
     configure: ({ connection }) => (connection.failingSqlPattern = /side_effects/),
   });
   app.connection.failingSqlPattern = null;
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.getByText('1 logged')).toBeVisible();
 });
