@@ -2,10 +2,11 @@ import { toLocalInstant } from '@/core/dates';
 import type { Shot } from '@/core/records/shot';
 import { upsertProfile } from '@/db/profileRepository';
 import { upsertShot } from '@/db/shotRepository';
+import { loadSchedule } from '@/features/schedule/loadSchedule';
 import { openTestDatabase } from '@dev/testing/nodeConnection';
 import { buildMedication, buildProfile, buildShot } from '@dev/testing/records';
 
-import { loadLevel } from './loadLevel';
+import { buildLevel, loadLevelShots } from './loadLevel';
 
 const NOW = toLocalInstant('2027-01-11', '08:00');
 const SPAN = { historyDayCount: 20, forecastDayCount: 8 };
@@ -16,7 +17,9 @@ async function loadTirzepatideLevel(shots: Shot[]) {
     await upsertProfile(db, buildProfile());
     for (const shot of shots) await upsertShot(db, shot);
   });
-  return database.read((db) => loadLevel(db, 'tirzepatide', SPAN, NOW));
+  return database.read(async (db) =>
+    buildLevel(await loadLevelShots(db, 'tirzepatide', SPAN, NOW), await loadSchedule(db)),
+  );
 }
 
 async function findForecastPeakRatio(shots: Shot[]): Promise<number> {
@@ -25,7 +28,7 @@ async function findForecastPeakRatio(shots: Shot[]): Promise<number> {
   return Math.max(...levels) / (level?.curve.currentSample.levelMg ?? NaN);
 }
 
-describe('loadLevel', () => {
+describe('buildLevel', () => {
   it('is null without a recent shot of the ingredient', async () => {
     expect(await loadTirzepatideLevel([buildShot('2026-01-10')])).toBeNull();
   });

@@ -11,7 +11,6 @@ import type { Shot } from '@/core/records/shot';
 import { getDoseStatus, listDueDates, type Schedule } from '@/core/schedule';
 import type { Db } from '@/db/database';
 import { listShotsByInstant } from '@/db/shotRepository';
-import { loadSchedule } from '@/features/schedule/loadSchedule';
 
 export interface LevelSpan {
   historyDayCount: number;
@@ -41,28 +40,41 @@ function listPredictedDoses(schedule: Schedule, now: Date, toEpochMs: number): L
   );
 }
 
-/**
- * Reads only the shots that can affect `span`, so the cost does not grow with the history.
- * Returns null when there is no such shot of `ingredient`.
- */
-export async function loadLevel(
+export interface LevelShots {
+  ingredient: Ingredient;
+  now: Date;
+  spanStartMs: number;
+  toEpochMs: number;
+  /** Of every medication, oldest first. */
+  shots: Shot[];
+}
+
+/** Reads only the shots that can affect `span`, so the cost does not grow with the history. */
+export async function loadLevelShots(
   db: Db,
   ingredient: Ingredient,
   span: LevelSpan,
   now: Date,
-): Promise<Level | null> {
+): Promise<LevelShots> {
+  const spanStartMs = now.getTime() - span.historyDayCount * DAY_MS;
+  const toEpochMs = now.getTime() + span.forecastDayCount * DAY_MS;
+  const shots = await listShotsByInstant(db, spanStartMs - getLookbackMs(ingredient), toEpochMs);
+  return { ingredient, now, spanStartMs, toEpochMs, shots };
+}
+
+/** Returns null when no shot is of `ingredient`. */
+export function buildLevel(
+  { ingredient, now, spanStartMs, toEpochMs, shots }: LevelShots,
+  schedule: Schedule | null,
+): Level | null {
   const nowEpochMs = now.getTime();
-  const spanStartMs = nowEpochMs - span.historyDayCount * DAY_MS;
-  const toEpochMs = nowEpochMs + span.forecastDayCount * DAY_MS;
   const lookbackMs = getLookbackMs(ingredient);
   const isModeled = (shot: Shot) => findModeledIngredient(shot) === ingredient;
 
-  const shots = await listShotsByInstant(db, spanStartMs - lookbackMs, toEpochMs);
   const loggedDoses = shots.filter(isModeled);
   const [firstDose] = loggedDoses;
   if (!firstDose) return null;
 
-  const schedule = await loadSchedule(db);
   const predictedDoses = schedule ? listPredictedDoses(schedule, now, toEpochMs) : [];
   const fromEpochMs = Math.max(spanStartMs, firstDose.takenAt - DAY_MS);
   return {

@@ -1,15 +1,17 @@
 import type { Ingredient } from '@/core/catalog/catalog';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { useWithSchedule } from '@/features/schedule/useWithSchedule';
 
-import { loadLevel, type LevelSpan } from './loadLevel';
+import { buildLevel, loadLevelShots, type LevelSpan } from './loadLevel';
 
 export function useLevelQuery(ingredient: Ingredient, span: LevelSpan) {
   const { clock } = useAppContext();
-  return useRecordQuery({
+  const query = useRecordQuery({
     key: ['level', ingredient, span],
-    recordKinds: ['profile', 'shots', 'skippedDoses'],
-    load: (db) => loadLevel(db, ingredient, span, clock.now()),
+    recordKinds: ['shots'],
+    load: (db) => loadLevelShots(db, ingredient, span, clock.now()),
     keepsPreviousData: true,
   });
+  return useWithSchedule(query, buildLevel);
 }

@@ -1,13 +1,15 @@
 import { useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
+import { useWithSchedule } from '@/features/schedule/useWithSchedule';
 
-import { loadSupplyOverview } from './loadSupplyOverview';
+import { buildSupplyOverview, loadSupplyRecords } from './loadSupplyOverview';
 
 export function useSupplyOverview() {
   const today = useToday();
-  return useRecordQuery({
+  const query = useRecordQuery({
     key: ['supplyOverview', today],
-    recordKinds: ['profile', 'shots', 'skippedDoses', 'supplies'],
-    load: (db) => loadSupplyOverview(db, today),
+    recordKinds: ['profile', 'shots', 'supplies'],
+    load: (db) => loadSupplyRecords(db, today),
   });
+  return useWithSchedule(query, buildSupplyOverview);
 }
