@@ -14,10 +14,8 @@ export const numberSchema = z
   .finite(reportAs('value_too_large'));
 
 export function createIntegerSchema(min: number, max: number, code: ValidationCode) {
-  return numberSchema.refine(
-    (value) => Number.isInteger(value) && value >= min && value <= max,
-    reportAs(code),
-  );
+  const report = reportAs(code);
+  return numberSchema.int(report).gte(min, report).lte(max, report);
 }
 
 export const idSchema = z.string().min(1).max(64);

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { IsoDate } from '../dates';
-import { reportAs } from '../validation';
+import { reportAs, type ValidationCode } from '../validation';
 import {
   epochMsSchema,
   idSchema,
@@ -31,6 +31,15 @@ export type MetricType = (typeof METRIC_TYPES)[number];
 export const MAX_DAILY_STEPS = 100_000;
 export const MAX_METRIC_VALUE = 1_000_000;
 
+function findValueError(type: MetricType, value: number): ValidationCode | null {
+  if (type === 'weight') {
+    return value < MIN_WEIGHT_KG || value > MAX_WEIGHT_KG ? 'weight_out_of_range' : null;
+  }
+  if (value < 0) return 'negative_value';
+  if (type === 'steps' && value > MAX_DAILY_STEPS) return 'steps_out_of_range';
+  return value > MAX_METRIC_VALUE ? 'value_too_large' : null;
+}
+
 /** `value` is in the stored unit of `type`. */
 export const metricEntrySchema = z
   .object({
@@ -41,16 +50,10 @@ export const metricEntrySchema = z
     createdAt: epochMsSchema,
     importId: importIdSchema,
   })
-  .refine(
-    ({ type, value }) => type !== 'weight' || (value >= MIN_WEIGHT_KG && value <= MAX_WEIGHT_KG),
-    reportAs('weight_out_of_range', 'value'),
-  )
-  .refine(({ value }) => value >= 0, reportAs('negative_value', 'value'))
-  .refine(
-    ({ type, value }) => type !== 'steps' || value <= MAX_DAILY_STEPS,
-    reportAs('steps_out_of_range', 'value'),
-  )
-  .refine(({ value }) => value <= MAX_METRIC_VALUE, reportAs('value_too_large', 'value'));
+  .superRefine(({ type, value }, context) => {
+    const code = findValueError(type, value);
+    if (code) context.addIssue({ code: 'custom', ...reportAs(code, 'value') });
+  });
 
 export type MetricEntry = z.infer<typeof metricEntrySchema>;
 
