@@ -1,3 +1,4 @@
+import type { SqlConnection } from '@/db/connection';
 import { openDatabase } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
 import { createApiClient } from '@/services/apiClient';
@@ -28,16 +29,23 @@ import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserPhotoStore } from './browserPhotoStore';
 import { createBrowserPrinter } from './browserPrinter';
 
+async function seedEmptyDatabase(
+  services: Services,
+  connection: SqlConnection,
+  history: NonNullable<LaunchOptions['history']>,
+): Promise<void> {
+  const database = await openDatabase(connection);
+  if (await database.read(findProfile)) return;
+  await database.write((db) =>
+    typeof history === 'string'
+      ? loadDemoHistory(services, db, history)
+      : insertHistory(db, history),
+  );
+}
+
 async function openSeededConnection(services: Services, { history, failingSql }: LaunchOptions) {
   const connection = createFaultyConnection(await openSqliteConnection());
-  const database = await openDatabase(connection);
-  if (history && !(await database.read(findProfile))) {
-    await database.write((db) =>
-      typeof history === 'string'
-        ? loadDemoHistory(services, db, history)
-        : insertHistory(db, history),
-    );
-  }
+  if (history) await seedEmptyDatabase(services, connection, history);
   connection.failingSqlPattern = failingSql ? new RegExp(failingSql, 'i') : null;
   return connection;
 }
