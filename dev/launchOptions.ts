@@ -13,6 +13,10 @@ export interface LaunchOptions {
   now?: string;
   /** A regular expression. SQL statements that match it fail. */
   failingSql?: string;
+  /** A regular expression. Queries that match it never settle, and they block every later write. */
+  pendingSql?: string;
+  /** The store never answers a request for the entitlement or the plans. */
+  isStorePending?: boolean;
 }
 
 declare global {

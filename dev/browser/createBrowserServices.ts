@@ -28,6 +28,7 @@ import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserPhotoStore } from './browserPhotoStore';
 import { createBrowserPrinter } from './browserPrinter';
+import { emulateFontScale } from './emulateFontScale';
 
 async function seedEmptyDatabase(
   services: Services,
@@ -43,10 +44,12 @@ async function seedEmptyDatabase(
   );
 }
 
-async function openSeededConnection(services: Services, { history, failingSql }: LaunchOptions) {
+async function openSeededConnection(services: Services, options: LaunchOptions) {
+  const { history, failingSql, pendingSql } = options;
   const connection = createFaultyConnection(await openSqliteConnection());
   if (history) await seedEmptyDatabase(services, connection, history);
   connection.failingSqlPattern = failingSql ? new RegExp(failingSql, 'i') : null;
+  connection.pendingSqlPattern = pendingSql ? new RegExp(pendingSql, 'i') : null;
   return connection;
 }
 
@@ -56,6 +59,11 @@ export function createBrowserServices(apiBaseUrl: string, options: LaunchOptions
   const clock = { now: () => new Date(Date.now() + clockOffsetMs) };
   const billing = createFakeBilling(clock);
   if (options.plan) billing.grantPlan(options.plan);
+  if (options.isStorePending) {
+    billing.getEntitlement = () => new Promise(() => undefined);
+    billing.getPlans = () => new Promise(() => undefined);
+  }
+  emulateFontScale();
 
   const openConnection: Services['openConnection'] = () => openSeededConnection(services, options);
   const services = {

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureLoadingScreen, captureScreen } from '../support/captureScreen';
 
 test('the library, a profile and the comparison', async ({ page }) => {
   await page.route('**/labels/*', (route) => route.abort());
@@ -15,4 +15,18 @@ test('the library, a profile and the comparison', async ({ page }) => {
   await captureScreen(page, 'library-warnings-stale');
   await clickButton(page, 'Compare side by side');
   await captureScreen(page, 'library-compare');
+  await clickButton(page, /Zepbound/);
+  await captureScreen(page, 'library-compare-sheet');
+});
+
+test('warnings that are loading', async ({ page }) => {
+  const pendingSql = 'from "cached_labels"';
+  await openApp(page, '/library/zepbound', { history: 'newUser', plan: 'yearly', pendingSql });
+  await page.getByRole('radio', { name: 'Warnings' }).click();
+  await captureLoadingScreen(page, 'library-warnings-loading');
+});
+
+test('an unknown medication', async ({ page }) => {
+  await openApp(page, '/library/unknown', { history: 'newUser', plan: 'yearly' });
+  await captureScreen(page, 'library-missing');
 });

@@ -41,3 +41,8 @@ test('A photo whose file is missing', async ({ page }) => {
   await clickButton(page, /^Photo from/);
   await captureScreen(page, 'photos-viewer-missing');
 });
+
+test('A comparison without photos', async ({ page }) => {
+  await openApp(page, '/photos/compare', { history: 'newUser' });
+  await captureScreen(page, 'photos-compare-empty');
+});

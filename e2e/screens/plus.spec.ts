@@ -4,7 +4,8 @@ import type { FakeBillingState } from '@dev/fakeBilling';
 import { buildMedication, buildProfile } from '@dev/testing/records';
 
 import { clickButton, FIXED_NOW, openApp } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureLoadingScreen, captureScreen } from '../support/captureScreen';
+import { reportFontScale, scaleMountedText } from '../support/textScale';
 
 function setBillingControls(page: Page, changes: Partial<FakeBillingState>): Promise<void> {
   return page.evaluate(
@@ -48,6 +49,16 @@ test('Learn, the paywall and the safety screen', async ({ page }) => {
   await captureScreen(page, 'paywall-unavailable');
 });
 
+test('with large text, the result of Restore is in the viewport', async ({ page }) => {
+  await openApp(page, '/paywall', { history: 'newUser' });
+  await reportFontScale(page, 2);
+  await clickButton(page, 'Restore');
+  const notice = page.getByText('Nothing to restore');
+  await notice.waitFor();
+  await scaleMountedText(page, 2);
+  await expect(notice).toBeInViewport();
+});
+
 test('a lapsed subscription', async ({ page }) => {
   await openApp(page, '/library', { history: 'newUser', plan: 'monthly', now: FIXED_NOW });
   await page.evaluate(() => globalThis.pennantServices?.billing.expireEntitlement());
@@ -76,3 +87,19 @@ for (const [name, medication] of Object.entries({
     await captureScreen(page, `safety-${name}`);
   });
 }
+
+for (const [name, path] of Object.entries({
+  paywall: '/paywall',
+  'plus-gate': '/library',
+  'results-gate': '/progress?section=results',
+})) {
+  test(`a store that has not answered: ${name}`, async ({ page }) => {
+    await openApp(page, path, { history: 'newUser', isStorePending: true });
+    await captureLoadingScreen(page, `${name}-loading`);
+  });
+}
+
+test('Settings while the store has not answered', async ({ page }) => {
+  await openApp(page, '/settings', { history: 'newUser', isStorePending: true });
+  await captureScreen(page, 'settings-plan-loading');
+});

@@ -67,3 +67,9 @@ test('a scheduling failure', async ({ page }) => {
   await openApp(page, '/', { history, now: FIXED_NOW, failingSql: 'from "supplies"' });
   await captureScreen(page, 'countdown-reminders-failed');
 });
+
+test('the schedule of someone who has not started', async ({ page }) => {
+  const history = { profile: buildProfile({ medication: null, doseMg: null }) };
+  await openApp(page, '/schedule', { history, now: FIXED_NOW });
+  await captureScreen(page, 'schedule-empty');
+});

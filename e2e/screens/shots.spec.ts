@@ -39,7 +39,7 @@ test('the shot form after a pause', async ({ page }) => {
   await captureScreen(page, 'shot-form-pause');
 });
 
-test('a shot history that fails to load', async ({ page }) => {
-  await openApp(page, '/shots', { history: 'newUser', failingSql: 'from "shots"' });
-  await captureScreen(page, 'shot-history-error');
+test('a shot that does not exist', async ({ page }) => {
+  await openApp(page, '/log/shot?id=unknown', { history: 'newUser' });
+  await captureScreen(page, 'shot-edit-missing');
 });

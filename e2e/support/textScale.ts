@@ -5,11 +5,19 @@ interface Fiber {
   memoizedProps?: { maxFontSizeMultiplier?: number } | null;
 }
 
+/** Makes `useWindowDimensions` report `scale` as its `fontScale`. */
+export async function reportFontScale(page: Page, scale: number): Promise<void> {
+  await page.evaluate((fontScale) => {
+    globalThis.pennantFontScale = fontScale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, scale);
+}
+
 /**
- * Emulates a phone's text size setting, which react-native-web lacks. Each text grows by `scale`,
- * up to the `maxFontSizeMultiplier` prop of its component. A `scale` of 1 undoes it.
+ * Emulates a phone's text size setting, which react-native-web lacks. Each mounted text grows by
+ * `scale`, up to the `maxFontSizeMultiplier` prop of its component. A `scale` of 1 undoes it.
  */
-export async function setTextScale(page: Page, scale: number): Promise<void> {
+export async function scaleMountedText(page: Page, scale: number): Promise<void> {
   await page.evaluate((textScale) => {
     function findMaxScale(element: HTMLElement): number {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
