@@ -1,7 +1,7 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { Theme } from './theme';
-import { textStyles, type TextVariant } from './tokens';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from './tokens';
 import { useTheme } from './useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -30,7 +30,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         textStyles[variant],

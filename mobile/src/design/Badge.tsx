@@ -19,6 +19,7 @@ export function Badge({ label, accent = 'green', isSolid = false }: BadgeProps) 
       <AppText
         variant="captionStrong"
         color={isSolid ? colors.onPrimary : color}
+        align="center"
         maxFontSizeMultiplier={1.5}
       >
         {label}

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { TextButton } from './Button';
 import type { Icon } from './icon';
 import { Column, Row } from './layout';
+import { LineIcon } from './LineIcon';
 import type { AccentName } from './theme';
 import { radius, spacing } from './tokens';
 import { useTheme } from './useTheme';
@@ -34,7 +35,7 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, actions = [] }: BannerProps) {
   const { color, tint } = useTheme().accents[TONE_ACCENTS[tone]];
-  const BannerIcon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
+  const toneIcon = tone === 'warning' || tone === 'danger' ? TriangleAlert : Info;
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
@@ -42,7 +43,7 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
       gap="gap"
       style={[styles.banner, { backgroundColor: tint }]}
     >
-      <BannerIcon color={color} size={20} style={styles.icon} />
+      <LineIcon icon={icon ?? toneIcon} color={color} size={20} />
       <Column fill style={styles.content}>
         {title ? <AppText variant="label">{title}</AppText> : null}
         <AppText style={styles.message}>{message}</AppText>
@@ -60,7 +61,6 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.lg, padding: spacing.md },
-  icon: { flexShrink: 0 },
   content: { gap: 2 },
   message: { fontSize: 14, lineHeight: 20 },
   actions: { rowGap: 0, marginBottom: -spacing.gap },

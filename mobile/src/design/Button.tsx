@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { AppText } from './AppText';
 import type { Icon } from './icon';
 import type { Theme } from './theme';
-import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { SpringTouchable, Touchable } from './Touchable';
 import { useTheme } from './useTheme';
 
@@ -55,7 +55,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={content} />}
       {ButtonIcon && !isBusy && <ButtonIcon color={content} size={20} />}
-      <AppText variant={isCompact ? 'label' : 'heading'} color={content} align="center">
+      <AppText
+        variant={isCompact ? 'label' : 'heading'}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE : 1.75}
+      >
         {label}
       </AppText>
     </SpringTouchable>
@@ -74,7 +79,7 @@ interface TextButtonProps {
 export function TextButton({ label, onPress, accessibilityLabel, color, style }: TextButtonProps) {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.text, style]}>
-      <AppText variant="label" tone="primary" color={color}>
+      <AppText variant="label" tone="primary" color={color} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -99,5 +104,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: spacing.gap,
   },
 });

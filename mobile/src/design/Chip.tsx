@@ -5,6 +5,7 @@ import type { Icon } from './icon';
 import { Row } from './layout';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useEffectiveWidth } from './useEffectiveWidth';
 import { useTheme } from './useTheme';
 
 export interface ChoiceOption<Value> {
@@ -66,6 +67,9 @@ interface ChipGroupProps<Value> {
   chipStyle?: StyleProp<ViewStyle>;
 }
 
+/** Below this effective width four chips form two rows of two, not rows of three and one. */
+const MIN_FOUR_CHIP_ROW_WIDTH = 280;
+
 /** A single choice among wrapping chips. */
 export function ChipGroup<Value extends string | number>({
   label,
@@ -74,6 +78,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
   chipStyle,
 }: ChipGroupProps<Value>) {
+  const hasTwoColumns = useEffectiveWidth() < MIN_FOUR_CHIP_ROW_WIDTH && options.length === 4;
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -84,7 +89,7 @@ export function ChipGroup<Value extends string | number>({
           accessibilityLabel={option.accessibilityLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={chipStyle}
+          style={[chipStyle, hasTwoColumns && styles.half]}
         />
       ))}
     </Row>
@@ -105,5 +110,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.pill,
   },
+  half: { flexGrow: 1, minWidth: '45%' },
   label: { fontSize: 15 },
 });

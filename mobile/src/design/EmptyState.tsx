@@ -5,11 +5,11 @@ import { commonText } from '@/i18n/common';
 
 import { AppText } from './AppText';
 import type { Action } from './Banner';
-import { Button } from './Button';
+import { Button, TextButton } from './Button';
 import { Card } from './Card';
 import type { Icon } from './icon';
 import { IconBadge } from './IconBadge';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import type { AccentName } from './theme';
 import { spacing } from './tokens';
 
@@ -61,9 +61,24 @@ export function ErrorState({
   );
 }
 
+/** The form of `ErrorState` that replaces a small card. */
+export function ErrorRow({ onRetry }: Pick<ErrorStateProps, 'onRetry'>) {
+  return (
+    <Card style={styles.row}>
+      <IconBadge icon={CircleAlert} accent="amber" />
+      <Row fill wrap justify="space-between" style={styles.rowContent}>
+        <AppText variant="bodyStrong">{commonText.loadFailed.title}</AppText>
+        <TextButton label={commonText.retry} onPress={onRetry} />
+      </Row>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingVertical: spacing.xl },
   text: { alignSelf: 'stretch' },
   message: { fontSize: 15, lineHeight: 22 },
   button: { paddingHorizontal: spacing.lg, maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.gap },
+  rowContent: { rowGap: 0 },
 });

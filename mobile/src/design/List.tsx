@@ -10,6 +10,7 @@ import { Column, Divider, Row } from './layout';
 import type { AccentName } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useEffectiveWidth } from './useEffectiveWidth';
 import { useTheme } from './useTheme';
 
 interface RowContentProps {
@@ -21,17 +22,34 @@ interface RowContentProps {
   value?: ReactNode;
 }
 
+/** Below this effective width the value shares the title's line, so the subtitle has its own. */
+const MIN_TWO_COLUMN_WIDTH = 340;
+
 function RowContent({ title, subtitle, icon, accent, value }: RowContentProps) {
+  const hasTwoColumns = useEffectiveWidth() >= MIN_TWO_COLUMN_WIDTH;
+  const titleText = <AppText variant="bodyStrong">{title}</AppText>;
+  const subtitleText = subtitle ? <Caption>{subtitle}</Caption> : null;
+  const valueNode = typeof value === 'string' ? <AppText variant="label">{value}</AppText> : value;
   return (
     <>
       {icon && <IconBadge icon={icon} accent={accent} />}
-      <Row fill wrap justify="space-between" style={styles.content}>
-        <Column style={styles.titles}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {subtitle ? <Caption>{subtitle}</Caption> : null}
+      {hasTwoColumns ? (
+        <Row fill wrap justify="space-between" style={styles.content}>
+          <Column style={styles.titles}>
+            {titleText}
+            {subtitleText}
+          </Column>
+          {valueNode}
+        </Row>
+      ) : (
+        <Column fill style={styles.content}>
+          <Row wrap justify="space-between" style={styles.content}>
+            {titleText}
+            {valueNode}
+          </Row>
+          {subtitleText}
         </Column>
-        {typeof value === 'string' ? <AppText variant="label">{value}</AppText> : value}
-      </Row>
+      )}
     </>
   );
 }

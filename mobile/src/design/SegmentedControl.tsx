@@ -14,6 +14,15 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** The characters that fit across the track of a 320 pt screen at the larger font scale. */
+const SHORT_TRACK_LENGTH = 18;
+
+/** Segments have equal widths, so the longest label limits the font scale of all. */
+function getMaxFontScale(options: readonly { label: string }[]): number {
+  const maxLabelLength = Math.max(...options.map(({ label }) => label.length));
+  return maxLabelLength * options.length <= SHORT_TRACK_LENGTH ? 1.5 : 1.2;
+}
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -44,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant={isSelected ? 'label' : 'bodyStrong'}
                 tone={isSelected ? 'text' : 'mutedText'}
                 align="center"
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={getMaxFontScale(options)}
                 style={styles.label}
               >
                 {option.label}

@@ -20,11 +20,11 @@ interface SheetProps {
 
 /** A bottom sheet, open while mounted. iOS cannot present a dialog or a picker above it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
-  const { colors } = useTheme();
+  const { colors, elevation } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} position="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <View style={[elevation, styles.sheet, { backgroundColor: colors.background }]}>
         <Row justify="space-between" style={styles.header}>
           <AppText variant="title" role="heading">
             {title}
@@ -42,7 +42,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  sheet: {
+    flexShrink: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
   header: { padding: spacing.md, paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, gap: spacing.gap },
 });

@@ -30,6 +30,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   hint?: string;
   error?: string;
+  /** Marks the field when the caller shows the error elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextField({
@@ -39,6 +41,7 @@ export function TextField({
   unit,
   hint,
   error,
+  isInvalid = Boolean(error),
   ...inputProps
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
@@ -50,7 +53,10 @@ export function TextField({
       <Row
         style={[
           styles.frame,
-          { backgroundColor: colors.background, borderColor: error ? colors.danger : restingColor },
+          {
+            backgroundColor: colors.background,
+            borderColor: isInvalid ? colors.danger : restingColor,
+          },
         ]}
       >
         <TextInput

@@ -6,6 +6,8 @@ export const radius = { sm: 11, md: 16, lg: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_FONT_SCALE = 2;
+
 export const fontFamilies = {
   regular: 'Manrope_500Medium',
   semibold: 'Manrope_600SemiBold',

@@ -128,7 +128,7 @@ export const quizText = {
   resultTitle: 'Your matches',
   takenOn: (date: string) => `Answered ${date}. Equal scores share a place.`,
   providerFirst: 'Talk to your provider first',
-  points: (pointCount: number) => pluralize(pointCount, 'point'),
+  points: (pointCount: number) => pluralize(pointCount, 'point').replace(' ', '\u00a0'),
   /** Each medication is approved for exactly one aim, so `approvedAim` determines the other. */
   notApproved: (approvedAim: TreatmentAim) =>
     `Not approved for ${aimNames[approvedAim === 'weight' ? 'diabetes' : 'weight']}`,

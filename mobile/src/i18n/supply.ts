@@ -27,7 +27,7 @@ const statusNames: Record<SupplyStatus, string> = {
 
 function describeStorageLimit(name: string, limit: StorageLimit): string {
   if (limit.kind === 'room_temperature') {
-    return `The ${name} label allows ${limit.dayCount} days in total out of the fridge, at up to 30 °C (86 °F).`;
+    return `The ${name} label allows ${limit.dayCount} days in total out of the fridge, at up to 30\u00a0°C (86\u00a0°F).`;
   }
   const doseLimit = limit.maxDoseCount ? ` or after ${limit.maxDoseCount} doses` : '';
   return `The ${name} label says to discard it ${limit.dayCount} days after first use${doseLimit}.`;

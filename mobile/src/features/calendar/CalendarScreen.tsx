@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { addMonths, getMonthRange, type IsoDate } from '@/core/dates';
 import { ErrorState } from '@/design/EmptyState';
 import { IconButton } from '@/design/IconButton';
 import { Screen } from '@/design/Screen';
+import { useEffectiveWidth } from '@/design/useEffectiveWidth';
 import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { calendarText } from '@/i18n/calendar';
@@ -19,8 +19,7 @@ import { MonthCard } from './MonthCard';
 const MIN_LONG_TITLE_WIDTH = 370;
 
 export function CalendarScreen() {
-  const { width, fontScale } = useWindowDimensions();
-  const titleStyle = width / fontScale < MIN_LONG_TITLE_WIDTH ? 'shortMonthYear' : 'monthYear';
+  const titleStyle = useEffectiveWidth() < MIN_LONG_TITLE_WIDTH ? 'shortMonthYear' : 'monthYear';
   const { formatDate } = useFormatter();
   const today = useToday();
   // While null, the selection follows today across midnight.

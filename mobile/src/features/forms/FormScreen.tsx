@@ -68,7 +68,7 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
   const closeAction = { label: commonText.done, onPress: navigateBack };
   return (
     <Screen kind="form" title={title}>
-      <QueryView query={query}>
+      <QueryView query={query} loadingHeight={280}>
         {() => <EmptyState icon={SearchX} {...commonText.entryMissing} action={closeAction} />}
       </QueryView>
     </Screen>

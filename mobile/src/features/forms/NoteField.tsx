@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { Column, Row } from '@/design/layout';
+import { LineIcon } from '@/design/LineIcon';
 import { FieldError } from '@/design/TextField';
 import { textStyles } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
@@ -19,7 +20,14 @@ export function NoteField({ value, onChange, error }: NoteFieldProps) {
   return (
     <Column>
       <Row gap="gap" align="flex-start">
-        <Pencil color={colors.mutedText} size={20} style={styles.icon} />
+        <Column style={styles.icon}>
+          <LineIcon
+            icon={Pencil}
+            color={colors.mutedText}
+            size={20}
+            lineHeight={textStyles.body.lineHeight}
+          />
+        </Column>
         <TextInput
           aria-label={commonText.note}
           multiline
@@ -40,7 +48,7 @@ export function NoteField({ value, onChange, error }: NoteFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  icon: { marginTop: 15 },
+  icon: { paddingTop: 13 },
   input: {
     ...textStyles.body,
     flex: 1,

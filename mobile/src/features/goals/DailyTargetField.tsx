@@ -7,7 +7,7 @@ import { AppText, Caption } from '@/design/AppText';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
 import { metricStyles } from '@/design/recordStyles';
-import { NumberField } from '@/design/TextField';
+import { FieldError, NumberField } from '@/design/TextField';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { goalsText } from '@/i18n/goals';
@@ -41,28 +41,31 @@ export const DailyTargetField = memo(function DailyTargetField({
   }
 
   return (
-    <Row wrap align="flex-start" justify="space-between">
-      <Row aria-hidden gap="gap" style={styles.label}>
-        <IconBadge {...metricStyles[type]} />
-        <Column>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {metricNames[type]}
-          </AppText>
-          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{goalsText.unitPerDay(unit)}</Caption>
+    <Column gap="xs">
+      <Row wrap align="flex-start" justify="space-between">
+        <Row aria-hidden gap="gap" style={styles.label}>
+          <IconBadge {...metricStyles[type]} />
+          <Column>
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {metricNames[type]}
+            </AppText>
+            <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{goalsText.unitPerDay(unit)}</Caption>
+          </Column>
+        </Row>
+        <Column style={styles.field}>
+          <NumberField
+            label={`${metricNames[type]}, ${goalsText.unitPerDay(unit)}`}
+            isLabelHidden
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholder={goalsText.noTarget}
+            value={text}
+            isInvalid={error !== undefined}
+            onChangeText={changeText}
+          />
         </Column>
       </Row>
-      <Column style={styles.field}>
-        <NumberField
-          label={`${metricNames[type]}, ${goalsText.unitPerDay(unit)}`}
-          isLabelHidden
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholder={goalsText.noTarget}
-          value={text}
-          error={error}
-          onChangeText={changeText}
-        />
-      </Column>
-    </Row>
+      <FieldError message={error} />
+    </Column>
   );
 });
 

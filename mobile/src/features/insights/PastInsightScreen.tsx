@@ -60,7 +60,7 @@ export function PastInsightScreen() {
   return (
     <Screen title={text.answerTitle} actions={query.data && <DeleteButton log={query.data} />}>
       <UrgentBanner />
-      <QueryView query={query}>
+      <QueryView query={query} loadingHeight={480}>
         {(log) =>
           log ? (
             <>
@@ -71,7 +71,11 @@ export function PastInsightScreen() {
               <SummaryDetails topic={log.topic} summary={log.requestSummary} />
             </>
           ) : (
-            <EmptyState icon={History} {...commonText.entryMissing} />
+            <EmptyState
+              icon={History}
+              {...commonText.entryMissing}
+              action={{ label: commonText.done, onPress: navigateBack }}
+            />
           )
         }
       </QueryView>

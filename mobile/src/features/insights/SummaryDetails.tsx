@@ -26,14 +26,20 @@ export function SummaryDetails({ topic, summary }: SummaryDetailsProps) {
     [insightsText.topic, insightsText.topicNames[topic]],
     [text.medication, describeMedication(summary)],
     [text.lastDose, describeLastDose(summary, formatter) ?? text.none],
-    [text.sideEffects, sideEffectLines.join('\n') || text.none],
+    [text.sideEffects, ...(sideEffectLines.length > 0 ? sideEffectLines : [text.none])],
   ];
   return (
     <Card>
-      {fields.map(([label, value]) => (
+      {fields.map(([label, ...values]) => (
         <Column key={label} accessible>
           <Caption>{label}</Caption>
-          <AppText variant="bodyStrong">{value}</AppText>
+          <Column gap="sm">
+            {values.map((value, index) => (
+              <AppText key={index} variant="bodyStrong">
+                {value}
+              </AppText>
+            ))}
+          </Column>
         </Column>
       ))}
     </Card>

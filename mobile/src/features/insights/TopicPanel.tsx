@@ -62,5 +62,11 @@ export function TopicPanel({ topic, summary, savedLog, outcome, isWriting }: Top
 }
 
 const styles = StyleSheet.create({
-  writing: { minHeight: 220, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  writing: {
+    paddingVertical: spacing.xl,
+    minHeight: 220,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -60,7 +60,7 @@ export function JourneyCardScreen() {
   );
   return (
     <Screen title={text.title} footer={shareButton}>
-      <QueryView query={query} loadingHeight={420}>
+      <QueryView query={query} loadingHeight={430}>
         {(journey) => <JourneyCard journey={journey} photo={photo} captureRef={cardRef} />}
       </QueryView>
       {photo && (

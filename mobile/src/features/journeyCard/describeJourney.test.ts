@@ -13,7 +13,7 @@ async function describeHistory(options: TestOptions) {
 describe('describeJourney', () => {
   it('names the medication, the start date and the current dose', async () => {
     const { treatment } = await describeHistory({ shots: [buildShot('2026-08-06')] });
-    expect(treatment).toBe('Zepbound · started Aug 6, 2026 · now 2.5 mg');
+    expect(treatment).toBe('Zepbound · started Aug 6, 2026 · now\u00a02.5\u00a0mg');
   });
 
   it('does not date the current medication from an earlier one’s first shot', async () => {

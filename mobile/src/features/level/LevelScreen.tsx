@@ -97,7 +97,7 @@ function LevelHistory({ ingredient }: { ingredient: Ingredient }) {
         value={rangeName}
         onChange={setRangeName}
       />
-      <QueryView query={useLevelQuery(ingredient, SPANS[rangeName])} loadingHeight={380}>
+      <QueryView query={useLevelQuery(ingredient, SPANS[rangeName])} loadingHeight={398}>
         {(level) =>
           level ? (
             <Card>

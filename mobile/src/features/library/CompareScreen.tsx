@@ -64,7 +64,7 @@ function ComparisonTable({ rows, profiles }: ComparisonTableProps) {
     <ListCard>
       {rows.map(({ label, describe }) => (
         <Column key={label} style={styles.row}>
-          <Caption>{label}</Caption>
+          <Caption maxFontSizeMultiplier={1.4}>{label}</Caption>
           <Row align="flex-start" gap="md">
             {profiles.map((profile) => {
               const { value, detail = '' } = describe(profile);

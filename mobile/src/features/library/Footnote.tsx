@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Caption } from '@/design/AppText';
 import { Row } from '@/design/layout';
+import { LineIcon } from '@/design/LineIcon';
 import { spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 
@@ -11,7 +12,7 @@ export function Footnote({ text }: { text: string }) {
   const { colors } = useTheme();
   return (
     <Row align="flex-start" style={styles.note}>
-      <Info color={colors.mutedText} size={18} style={styles.icon} />
+      <LineIcon icon={Info} color={colors.mutedText} size={18} />
       <Caption>{text}</Caption>
     </Row>
   );
@@ -19,5 +20,4 @@ export function Footnote({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.sm },
-  icon: { flexShrink: 0 },
 });

@@ -27,12 +27,12 @@ function PercentBar({ label, percent, fullPercent = 100, detail, accent }: Perce
   const { formatNumber } = useFormatter();
   return (
     <Column accessible gap="xs">
-      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-        <AppText>{label}</AppText>
-        <Row wrap>
+      <Row align="flex-start">
+        <Row fill wrap justify="space-between" style={{ rowGap: 0 }}>
+          <AppText>{label}</AppText>
           {detail ? <Caption>{detail}</Caption> : null}
-          <AppText variant="label">{libraryText.percent(formatNumber(percent))}</AppText>
         </Row>
+        <AppText variant="heading">{libraryText.percent(formatNumber(percent))}</AppText>
       </Row>
       <ProgressBar fraction={percent / fullPercent} accent={accent} />
     </Column>

@@ -14,7 +14,7 @@ export function ProfileWarnings({ medicationId }: { medicationId: string }) {
   const { clock, formatter } = useAppContext();
   const { isRefreshing, retryRefresh } = useLabelRefresh();
   return (
-    <QueryView query={useLabel(medicationId)}>
+    <QueryView query={useLabel(medicationId)} loadingHeight={560}>
       {(label) => {
         if (!label) return null;
         const isStale = isLabelStale(label, clock.now());

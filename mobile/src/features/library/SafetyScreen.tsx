@@ -18,7 +18,7 @@ import { useLabel } from './useLabel';
 function MedicationWarnings({ medication }: { medication: MedicationChoice }) {
   const name = getMedicationName(medication);
   return (
-    <QueryView query={useLabel(medication.medicationId)}>
+    <QueryView query={useLabel(medication.medicationId)} loadingHeight={480}>
       {(label) =>
         label ? (
           <>

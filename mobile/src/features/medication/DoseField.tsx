@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findCatalogMedication } from '@/core/catalog/catalog';
 import { Caption } from '@/design/AppText';
@@ -8,6 +8,7 @@ import { ChipGroup } from '@/design/Chip';
 import { Column, Row } from '@/design/layout';
 import { FieldError, NumberField } from '@/design/TextField';
 import { spacing } from '@/design/tokens';
+import { useEffectiveWidth } from '@/design/useEffectiveWidth';
 import { useFormatter } from '@/features/runtime/useAppContext';
 import { medicationText } from '@/i18n/medication';
 import { DOSE_FRACTION_DIGITS } from '@/i18n/numberFormatter';
@@ -26,7 +27,7 @@ interface DoseFieldProps {
 /** The label's dose steps as chips, with a number field for any other dose. */
 export function DoseField({ value, onChange, error }: DoseFieldProps) {
   const { formatDose, formatInput, parseInput } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   const doseStepsMg = findCatalogMedication(value.medicationId)?.doseStepsMg ?? [];
   const [isTyping, setIsTyping] = useState(
     doseStepsMg.length === 0 || (value.doseText !== '' && !doseStepsMg.includes(value.doseMg)),
@@ -46,7 +47,7 @@ export function DoseField({ value, onChange, error }: DoseFieldProps) {
           }))}
           value={value.doseMg}
           onChange={(doseMg) => onChange({ ...value, doseMg, doseText: formatStep(doseMg) })}
-          chipStyle={[styles.chip, width / fontScale < SINGLE_ROW_MIN_WIDTH && styles.wideChip]}
+          chipStyle={[styles.chip, effectiveWidth < SINGLE_ROW_MIN_WIDTH && styles.wideChip]}
         />
       )}
       {isTyping ? (

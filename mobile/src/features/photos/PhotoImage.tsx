@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Caption } from '@/design/AppText';
-import { radius, spacing } from '@/design/tokens';
+import { MAX_FONT_SCALE, radius, spacing } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { photosText } from '@/i18n/photos';
@@ -45,7 +45,10 @@ export function PhotoImage({
         <View style={styles.missing}>
           <ImageOff color={colors.mutedText} size={22} />
           {missingMessage !== null && (
-            <Caption align="center" maxFontSizeMultiplier={1.2}>
+            <Caption
+              align="center"
+              maxFontSizeMultiplier={resizeMode === 'cover' ? 1.2 : MAX_FONT_SCALE}
+            >
               {missingMessage}
             </Caption>
           )}

@@ -21,6 +21,7 @@ import { openNewPhotoForm, PhotosEmptyState } from './PhotosEmptyState';
 import { usePhotoLabels, usePhotosQuery } from './usePhotos';
 
 const COLUMN_COUNT = 3;
+const MAX_CELL_FONT_SCALE = 1.3;
 
 function PhotoCell({ photo }: { photo: Photo }) {
   const { date, weight, description } = usePhotoLabels(photo);
@@ -31,8 +32,10 @@ function PhotoCell({ photo }: { photo: Photo }) {
       style={styles.cell}
     >
       <PhotoImage fileName={photo.fileName} style={styles.image} />
-      <AppText variant="captionStrong">{date}</AppText>
-      {weight && <Caption>{weight}</Caption>}
+      <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+        {date}
+      </AppText>
+      {weight && <Caption maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>{weight}</Caption>}
     </Touchable>
   );
 }
@@ -76,7 +79,9 @@ export function PhotosSection() {
       renderItem={({ item }) => <PhotoCell photo={item} />}
       ListHeaderComponent={photos.length > 0 ? <PhotoActions photoCount={photos.length} /> : null}
       ListEmptyComponent={
-        <QueryView query={query}>{() => <PhotosEmptyState {...photosText.empty} />}</QueryView>
+        <QueryView query={query} loadingHeight={300}>
+          {() => <PhotosEmptyState {...photosText.empty} />}
+        </QueryView>
       }
       initialNumToRender={4}
       windowSize={5}

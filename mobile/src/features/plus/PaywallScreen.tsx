@@ -97,9 +97,13 @@ export function PaywallScreen() {
   const offers = offersQuery.data ?? [];
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
 
+  const notice = transaction.data && <NoticeBanner notice={transaction.data} />;
+  // Restore is in the header, from where a footer that scrolls is off screen.
+  const isNoticeFirst = !isFooterPinned && transaction.variables === 'restore';
+
   const footer = (
     <>
-      {transaction.data && <NoticeBanner notice={transaction.data} />}
+      {!isNoticeFirst && notice}
       {selectedOffer && (
         <>
           <Button
@@ -122,6 +126,7 @@ export function PaywallScreen() {
       header={<PaywallHeader onRestore={() => transaction.mutate('restore')} />}
       footer={isFooterPinned && footer}
     >
+      {isNoticeFirst && notice}
       <BenefitsCard />
       {selectedOffer ? (
         <>

@@ -9,7 +9,8 @@ import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
 import { IconBadge } from '@/design/IconBadge';
 import { Column, Row } from '@/design/layout';
-import { spacing } from '@/design/tokens';
+import { LineIcon } from '@/design/LineIcon';
+import { spacing, textStyles } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { useOpenFeature } from '@/features/plus/useOpenFeature';
 import { progressText } from '@/i18n/progress';
@@ -37,7 +38,12 @@ export function LockedPreview({ feature, illustration }: LockedPreviewProps) {
       <Column gap="sm" style={styles.benefits}>
         {benefits.map((benefit) => (
           <Row key={benefit} align="flex-start">
-            <Check color={accents.green.color} size={18} style={styles.check} />
+            <LineIcon
+              icon={Check}
+              color={accents.green.color}
+              size={18}
+              lineHeight={textStyles.body.lineHeight}
+            />
             <AppText style={styles.benefit}>{benefit}</AppText>
           </Row>
         ))}
@@ -50,6 +56,5 @@ export function LockedPreview({ feature, illustration }: LockedPreviewProps) {
 
 const styles = StyleSheet.create({
   benefits: { marginBottom: spacing.sm },
-  check: { marginTop: 3, flexShrink: 0 },
   benefit: { flex: 1, fontSize: 15 },
 });

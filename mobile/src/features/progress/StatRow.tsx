@@ -5,6 +5,9 @@ import { Column, Row } from '@/design/layout';
 import { spacing } from '@/design/tokens';
 import { progressText } from '@/i18n/progress';
 
+/** Keeps three figures on one line. */
+const MAX_FONT_SCALE = 1.3;
+
 export interface Stat {
   label: string;
   /** Null when there is too little data. */
@@ -24,10 +27,17 @@ export function StatRow({ stats, isCompact }: { stats: readonly Stat[]; isCompac
           aria-label={`${label}: ${value === null ? progressText.noValue : [value, unit].join(' ').trim()}`}
           style={styles.stat}
         >
-          <Caption>{label}</Caption>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{label}</Caption>
           <Row align="baseline" style={styles.value}>
-            <AppText variant={isCompact ? 'heading' : 'title'}>{value ?? '–'}</AppText>
-            {value !== null && unit ? <Caption>{unit}</Caption> : null}
+            <AppText
+              variant={isCompact ? 'heading' : 'title'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {value ?? '–'}
+            </AppText>
+            {value !== null && unit ? (
+              <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{unit}</Caption>
+            ) : null}
           </Row>
         </Column>
       ))}

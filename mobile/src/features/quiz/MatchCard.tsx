@@ -11,11 +11,14 @@ import { AppText, Caption } from '@/design/AppText';
 import { TouchableCard } from '@/design/Card';
 import type { Icon } from '@/design/icon';
 import { Column, Row } from '@/design/layout';
+import { LineIcon } from '@/design/LineIcon';
 import type { AccentName } from '@/design/theme';
 import { radius } from '@/design/tokens';
 import { useTheme } from '@/design/useTheme';
 import { libraryText } from '@/i18n/library';
 import { quizText } from '@/i18n/quiz';
+
+const REASON_LINE_HEIGHT = 20;
 
 interface ReasonProps {
   icon: Icon;
@@ -24,15 +27,15 @@ interface ReasonProps {
   points?: number;
 }
 
-function Reason({ icon: ReasonIcon, accent, text, points }: ReasonProps) {
+function Reason({ icon, accent, text, points }: ReasonProps) {
   const { color } = useTheme().accents[accent];
   return (
-    <Row>
-      <ReasonIcon color={color} size={17} style={styles.fixed} />
+    <Row align="flex-start">
+      <LineIcon icon={icon} color={color} size={17} lineHeight={REASON_LINE_HEIGHT} />
       <AppText color={accent === 'green' ? undefined : color} style={styles.reason}>
         {text}
       </AppText>
-      {points ? <Caption style={styles.fixed}>{quizText.scoring.points(points)}</Caption> : null}
+      {points ? <Caption style={styles.points}>{quizText.scoring.points(points)}</Caption> : null}
     </Row>
   );
 }
@@ -98,6 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  reason: { flex: 1, fontSize: 14, lineHeight: 20 },
-  fixed: { flexShrink: 0 },
+  reason: { flex: 1, fontSize: 14, lineHeight: REASON_LINE_HEIGHT },
+  points: { flexShrink: 0, lineHeight: REASON_LINE_HEIGHT },
 });

@@ -122,7 +122,7 @@ function UnscheduledSection() {
 export function ScheduleScreen() {
   return (
     <Screen title={scheduleText.title}>
-      <QueryView query={useSchedule()} loadingHeight={340}>
+      <QueryView query={useSchedule()} loadingHeight={404}>
         {(schedule) =>
           schedule ? <NextDoseSection schedule={schedule} /> : <UnscheduledSection />
         }

@@ -18,6 +18,9 @@ import type { ShotFormData } from './loadShotForm';
 
 const text = shotsText.site;
 
+/** Keeps the details within the height of the diagram. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SiteCardProps {
   site: ShotSite;
   suggestedSite: ShotSite;
@@ -46,21 +49,21 @@ export const SiteCard = memo(function SiteCard({
       />
       <Column fill gap="sm" align="flex-start" style={styles.details}>
         <Column style={styles.title}>
-          <Caption>{text.label}</Caption>
-          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{text.label}</Caption>
+          <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {siteNames[site]}
           </AppText>
         </Column>
         {hasRotationHints && site === suggestedSite && <Badge label={text.suggested} />}
         {hasRotationHints && (
-          <Caption>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {lastUseDate ? text.lastUsed(countDaysBetween(lastUseDate, today)) : text.neverUsed}
           </Caption>
         )}
         {lastSite !== 'none' && lastSite !== site && (
           <Row aria-hidden style={styles.title}>
             <View style={[styles.legendRing, { borderColor: accents.amber.color }]} />
-            <Caption>{text.lastShot}</Caption>
+            <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{text.lastShot}</Caption>
           </Row>
         )}
       </Column>

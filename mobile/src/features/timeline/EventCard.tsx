@@ -31,21 +31,23 @@ export const EventCard = memo(function EventCard({ event }: { event: TimelineEve
     >
       <Row wrap justify="space-between">
         <Column style={styles.texts}>
-          <AppText
-            variant={isRoutine ? 'bodyStrong' : 'heading'}
-            color={isRoutine ? undefined : color}
-          >
-            {title}
-          </AppText>
+          <Row wrap justify="space-between" style={styles.title}>
+            <AppText
+              variant={isRoutine ? 'bodyStrong' : 'heading'}
+              color={isRoutine ? undefined : color}
+            >
+              {title}
+            </AppText>
+            {'shot' in event && (
+              <DoseBadge medicationId={event.shot.medicationId} doseMg={event.shot.doseMg} />
+            )}
+          </Row>
           {isRoutine ? (
             <Caption>{detail === null ? date : `${date} · ${detail}`}</Caption>
           ) : (
             <Caption tone="text">{`${date}\n${detail}`}</Caption>
           )}
         </Column>
-        {'shot' in event && (
-          <DoseBadge medicationId={event.shot.medicationId} doseMg={event.shot.doseMg} />
-        )}
         {event.type === 'photo' && (
           <PhotoImage fileName={event.photo.fileName} missingMessage={null} style={styles.photo} />
         )}
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     paddingHorizontal: 14,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: '60%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: '60%', gap: 2 },
+  title: { rowGap: 2 },
   photo: { width: 60, height: 80, borderRadius: radius.sm },
 });
