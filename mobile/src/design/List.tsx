@@ -26,7 +26,7 @@ interface RowContentProps {
 const MIN_TWO_COLUMN_WIDTH = 340;
 
 function RowContent({ title, subtitle, icon, accent, value }: RowContentProps) {
-  const hasTwoColumns = useEffectiveWidth() >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useEffectiveWidth() >= MIN_TWO_COLUMN_WIDTH || !subtitle;
   const titleText = <AppText variant="bodyStrong">{title}</AppText>;
   const subtitleText = subtitle ? <Caption>{subtitle}</Caption> : null;
   const valueNode = typeof value === 'string' ? <AppText variant="label">{value}</AppText> : value;

@@ -6,7 +6,7 @@ export const journeyCardText = {
   shareFailed: 'Couldn’t share the card. Check your phone’s free space and try again.',
   fileName: (date: string) => `Pennant-journey-${date}.png`,
   started: (date: string) => `started ${date}`,
-  now: (dose: string) => `now ${dose}`.replaceAll(' ', '\u00a0'),
+  now: (dose: string) => `now ${dose.replace(/ mg$/, '\u00a0mg')}`,
   notStarted: 'Medication not started yet',
   weekNumber: (weekNumber: number) => `Week ${weekNumber}`,
   firstDay: 'Getting started',

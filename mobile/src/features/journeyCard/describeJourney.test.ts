@@ -13,13 +13,13 @@ async function describeHistory(options: TestOptions) {
 describe('describeJourney', () => {
   it('names the medication, the start date and the current dose', async () => {
     const { treatment } = await describeHistory({ shots: [buildShot('2026-08-06')] });
-    expect(treatment).toBe('Zepbound · started Aug 6, 2026 · now\u00a02.5\u00a0mg');
+    expect(treatment).toBe('Zepbound · started Aug 6, 2026 · now 2.5\u00a0mg');
   });
 
   it('does not date the current medication from an earlier one’s first shot', async () => {
     const shots = [buildShot('2026-08-06', { medicationId: 'wegovy' }), buildShot('2027-01-07')];
     const { treatment } = await describeHistory({ shots });
-    expect(treatment).toBe('Started Aug 6, 2026 · now Zepbound 2.5 mg');
+    expect(treatment).toBe('Started Aug 6, 2026 · now Zepbound 2.5\u00a0mg');
   });
 
   it('leads with the change from the start weight', async () => {

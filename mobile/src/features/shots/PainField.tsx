@@ -25,7 +25,7 @@ export const PainField = memo(function PainField({ pain, onChange }: PainFieldPr
   return (
     <Column>
       <Row wrap justify="space-between" style={styles.header}>
-        <AppText>{text.label}</AppText>
+        <AppText style={styles.label}>{text.label}</AppText>
         <Row wrap gap="md" style={styles.value}>
           <AppText variant="label" tone={pain === null ? 'mutedText' : 'text'}>
             {valueText}
@@ -62,6 +62,8 @@ export const PainField = memo(function PainField({ pain, onChange }: PainFieldPr
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, rowGap: 0, alignContent: 'center' },
+  // As tall as Clear at any font scale, so the slider does not move when Clear appears.
+  label: { paddingVertical: 10 },
   value: { flexShrink: 1, rowGap: 0 },
   slider: { height: MIN_TOUCH_SIZE, marginTop: -6 },
 });
