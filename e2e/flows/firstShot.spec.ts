@@ -19,6 +19,8 @@ test('a new user onboards, logs a shot, restarts and has a reminder', async ({ p
   await expectAccessible(page);
   await clickButton(page, 'Save shot');
   await expect(page.getByText('Shot saved')).toBeVisible();
+  // The toast appears before the form closes, and a reload reopens the current URL.
+  await expect(page).toHaveURL('/');
   await page.reload();
 
   await expect(page.getByText('Mon, Jan 18')).toBeVisible();
