@@ -1,11 +1,5 @@
-import {
-  DAYS_PER_WEEK,
-  getMonthRange,
-  getWeekRange,
-  listDates,
-  toLocalDate,
-  type IsoDate,
-} from './dates';
+import { DAYS_PER_WEEK, getWeekRange, listDates, toLocalDate, type IsoDate } from './dates';
+import { getMonthRange } from './months';
 import { sumEntryValues } from './metricSummary';
 import { METRIC_TYPES, type MetricEntry, type MetricType } from './records/metric';
 import type { Shot } from './records/shot';

@@ -2,10 +2,8 @@ import { setTimeZone, TIME_ZONES } from '@dev/testing/timeZones';
 
 import {
   addDays,
-  addMonths,
   countDaysBetween,
   getLocalPosition,
-  getMonthRange,
   getWeekRange,
   toLocalDate,
   toLocalInstant,
@@ -40,12 +38,4 @@ it.each([
   [1, { from: '2027-01-04', to: '2027-01-10' }],
 ])('starts the week of a Sunday on weekday %d', (firstWeekday, expected) => {
   expect(getWeekRange('2027-01-10', firstWeekday)).toEqual(expected);
-});
-
-it('includes the leap day in the month range', () => {
-  expect(getMonthRange('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
-});
-
-it('clamps an added month to its last day', () => {
-  expect(addMonths('2027-01-31', 1)).toBe('2027-02-28');
 });

@@ -7,7 +7,8 @@ import {
   toSideEffectRow,
   type CsvRow,
 } from '@/core/csvFormat';
-import { getMonthRange, type DateRange } from '@/core/dates';
+import { type DateRange } from '@/core/dates';
+import { getMonthRange } from '@/core/months';
 import { DEFAULT_PROFILE } from '@/core/records/profile';
 import type { UnitPreferences } from '@/core/units';
 import type { Db } from '@/db/database';

@@ -2,7 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 
-import { addMonths, getMonthRange, type IsoDate } from '@/core/dates';
+import { type IsoDate } from '@/core/dates';
+import { addMonths, getMonthRange } from '@/core/months';
 import { ErrorState } from '@/design/EmptyState';
 import { IconButton } from '@/design/IconButton';
 import { Screen } from '@/design/Screen';

@@ -1,5 +1,6 @@
 import { indexMarkersByDate, type MarkersByDate } from '@/core/calendar';
-import { getMonthRange, type IsoDate } from '@/core/dates';
+import { type IsoDate } from '@/core/dates';
+import { getMonthRange } from '@/core/months';
 import { listDueDates } from '@/core/schedule';
 import type { Db } from '@/db/database';
 import { listMetricDates } from '@/db/metricRepository';

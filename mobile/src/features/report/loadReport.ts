@@ -1,4 +1,5 @@
-import { addDays, addMonths, ALL_DATES, type DateRange, type IsoDate } from '@/core/dates';
+import { addDays, ALL_DATES, type DateRange, type IsoDate } from '@/core/dates';
+import { addMonths } from '@/core/months';
 import { listDoseDates } from '@/core/doseDates';
 import { groupDosePeriods, type DosePeriod } from '@/core/dosePeriods';
 import { computeOnTimeRate, type OnTimeRate } from '@/core/onTimeRate';

@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 
 import type { ChartPoint } from '@/core/chart/scale';
 import { findSegmentAt } from '@/core/chart/timeSeriesLayout';
-import { addMonths, ALL_DATES } from '@/core/dates';
+import { ALL_DATES } from '@/core/dates';
+import { addMonths } from '@/core/months';
 import { splitWeightsByPeriod, type DosePeriod } from '@/core/dosePeriods';
 import type { WeightPoint } from '@/core/records/metric';
 import { fromStoredValue, getScalarWeightUnit } from '@/core/units';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { addMonths } from '@/core/dates';
+import { addMonths } from '@/core/months';
 import { getMedicationName } from '@/core/records/medication';
 import { createSupplyEntrySchema, SUPPLY_CONTAINERS, type Supply } from '@/core/records/supply';
 import { findStorageLimit } from '@/core/storageLimits';
