@@ -6,7 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Root } from '@/Root';
+import { createRoot } from '@/createRoot';
 import { createPhoneServices } from '@/services/createPhoneServices';
 import { reloadOnTimeZoneChange } from '@/services/reloadOnTimeZoneChange';
 
@@ -44,16 +44,18 @@ void preventAutoHideAsync();
 if (Platform.OS !== 'web') reloadOnTimeZoneChange();
 
 const services = createDevServices();
+// A browser test sets launch options, and its screenshots leave the menu out.
+const hasMenu = globalThis.pennantLaunchOptions === undefined;
+const Root = createRoot(
+  services,
+  hasMenu && <DevMenu billing={services.billing} notifier={services.notifier} />,
+);
 
 function DevApp() {
-  // A browser test sets launch options, and its screenshots leave the menu out.
-  const hasMenu = globalThis.pennantLaunchOptions === undefined;
   // The router's own SafeAreaProvider does not enclose the menu.
   return (
     <SafeAreaProvider>
-      <Root services={services}>
-        {hasMenu && <DevMenu billing={services.billing} notifier={services.notifier} />}
-      </Root>
+      <Root />
     </SafeAreaProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { Root } from '@/Root';
+import { createRoot } from '@/createRoot';
 import { createPhoneServices } from '@/services/createPhoneServices';
 import { reloadOnTimeZoneChange } from '@/services/reloadOnTimeZoneChange';
 
@@ -10,8 +10,4 @@ reloadOnTimeZoneChange();
 
 const services = createPhoneServices(process.env.EXPO_PUBLIC_API_URL);
 
-function App() {
-  return <Root services={services} />;
-}
-
-registerRootComponent(App);
+registerRootComponent(createRoot(services));

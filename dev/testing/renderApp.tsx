@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { AppContext } from '@/features/runtime/appContext';
 import { useAppContext } from '@/features/runtime/useAppContext';
 import { AppProviders } from '@/features/shell/AppProviders';
+import { startLaunch, type LaunchStore } from '@/features/shell/launchStore';
 
 import { createSeededServices, type TestContext, type TestOptions } from './testContext';
 import { TestDateTimePicker } from './TestDateTimePicker';
@@ -12,9 +13,13 @@ import type { TestServices } from './testServices';
 
 const ROUTE_DIRECTORY = './mobile/src/app';
 
-function ContextReporter({ onContext }: { onContext: (context: AppContext) => void }) {
+type ContextListener = (context: AppContext) => void;
+
+function ContextReporter({ onContext }: { onContext: ContextListener }) {
   const context = useAppContext();
-  useEffect(() => onContext(context), [context, onContext]);
+  useEffect(() => {
+    onContext(context);
+  }, [context, onContext]);
   return null;
 }
 
@@ -25,22 +30,27 @@ export async function flushUpdates(): Promise<void> {
   }
 }
 
-/** Starts the app without waiting for it, for tests of a start-up failure. */
-export function mountApp(
-  services: TestServices,
+/** Renders the app of an existing launch, as a recreated Android activity does. */
+export function mountLaunchedApp(
+  launchStore: LaunchStore,
   url = '/',
-  onContext: (context: AppContext) => void = () => undefined,
+  onContext: ContextListener = () => undefined,
 ) {
-  const appServices = { ...services, DateTimePicker: TestDateTimePicker };
   function Wrapper({ children }: { children: ReactNode }) {
     return (
-      <AppProviders services={appServices}>
+      <AppProviders launchStore={launchStore}>
         {children}
         <ContextReporter onContext={onContext} />
       </AppProviders>
     );
   }
   return renderRouter(ROUTE_DIRECTORY, { initialUrl: url, wrapper: Wrapper });
+}
+
+/** Starts the app without waiting for it, for tests of the launch. */
+export function mountApp(services: TestServices, url?: string, onContext?: ContextListener) {
+  const launchStore = startLaunch({ ...services, DateTimePicker: TestDateTimePicker });
+  return mountLaunchedApp(launchStore, url, onContext);
 }
 
 async function launchApp(services: TestServices, url?: string) {

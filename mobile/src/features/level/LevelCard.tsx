@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Ingredient } from '@/core/catalog/catalog';
-import { findModeledIngredient, KINETICS } from '@/core/medicationLevel';
+import { findModeledIngredient } from '@/core/medicationLevel';
 import { AppText, Caption } from '@/design/AppText';
 import { TouchableCard } from '@/design/Card';
 import { Row } from '@/design/layout';
@@ -11,18 +11,14 @@ import { useFormatter } from '@/features/runtime/useAppContext';
 import { useProfile } from '@/features/runtime/useProfile';
 import { levelText } from '@/i18n/level';
 
+import { getCompactLevelView } from './compactLevelView';
 import { formatLevel } from './formatLevel';
 import { CompactLevelChart } from './LevelChart';
 import { useLevelQuery } from './useLevelQuery';
 
-const LONG_ACTING_VIEW = { tickStepDays: 7, span: { historyDayCount: 19, forecastDayCount: 9 } };
-const SHORT_ACTING_VIEW = { tickStepDays: 2, span: { historyDayCount: 5, forecastDayCount: 2.5 } };
-const MIN_LONG_ACTING_HALF_LIFE_HOURS = 24;
-
 function IngredientLevelCard({ ingredient }: { ingredient: Ingredient }) {
   const formatter = useFormatter();
-  const isLongActing = KINETICS[ingredient].halfLifeHours >= MIN_LONG_ACTING_HALF_LIFE_HOURS;
-  const { tickStepDays, span } = isLongActing ? LONG_ACTING_VIEW : SHORT_ACTING_VIEW;
+  const { tickStepDays, span } = getCompactLevelView(ingredient);
   return (
     <QueryView query={useLevelQuery(ingredient, span)} loadingHeight={0}>
       {(level) => {

@@ -11,6 +11,8 @@ import type { Shot } from '@/core/records/shot';
 import { getDoseStatus, listDueDates, type Schedule } from '@/core/schedule';
 import type { Db } from '@/db/database';
 import { listShotsByInstant } from '@/db/shotRepository';
+import type { RecordQuery } from '@/features/runtime/recordQuery';
+import type { Clock } from '@/services/clock';
 
 export interface LevelSpan {
   historyDayCount: number;
@@ -60,6 +62,18 @@ export async function loadLevelShots(
   const toEpochMs = now.getTime() + span.forecastDayCount * DAY_MS;
   const shots = await listShotsByInstant(db, spanStartMs - getLookbackMs(ingredient), toEpochMs);
   return { ingredient, now, spanStartMs, toEpochMs, shots };
+}
+
+export function getLevelQuery(
+  ingredient: Ingredient,
+  span: LevelSpan,
+  clock: Clock,
+): RecordQuery<LevelShots> {
+  return {
+    key: ['level', ingredient, span],
+    recordKinds: ['shots'],
+    load: (db) => loadLevelShots(db, ingredient, span, clock.now()),
+  };
 }
 
 /** Returns null when no shot is of `ingredient`. */

@@ -3,14 +3,12 @@ import { useAppContext } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { useWithSchedule } from '@/features/schedule/useWithSchedule';
 
-import { buildLevel, loadLevelShots, type LevelSpan } from './loadLevel';
+import { buildLevel, getLevelQuery, type LevelSpan } from './loadLevel';
 
 export function useLevelQuery(ingredient: Ingredient, span: LevelSpan) {
   const { clock } = useAppContext();
   const query = useRecordQuery({
-    key: ['level', ingredient, span],
-    recordKinds: ['shots'],
-    load: (db) => loadLevelShots(db, ingredient, span, clock.now()),
+    ...getLevelQuery(ingredient, span, clock),
     keepsPreviousData: true,
   });
   return useWithSchedule(query, buildLevel);

@@ -14,7 +14,7 @@ import { useProfile } from '@/features/runtime/useProfile';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { describeWeightChange, metricsText, type WeightChangeText } from '@/i18n/metrics';
 
-import { loadLatestWeight, type LatestWeight } from './loadLatestWeight';
+import { LATEST_WEIGHT_QUERY, type LatestWeight } from './loadLatestWeight';
 import { WeightChangeBadge } from './WeightChangeBadge';
 
 const text = metricsText.latestWeight;
@@ -73,11 +73,7 @@ function LatestWeightContent({ weight, startWeightKg }: LatestWeight) {
 
 /** The latest weight and its change from the start weight. It opens the weight form. */
 export function LatestWeightCard() {
-  const query = useRecordQuery({
-    key: ['latestWeight'],
-    recordKinds: ['weights', 'profile'],
-    load: loadLatestWeight,
-  });
+  const query = useRecordQuery(LATEST_WEIGHT_QUERY);
   return (
     <QueryView query={query} loadingHeight={73}>
       {(latestWeight) => <LatestWeightContent {...latestWeight} />}

@@ -20,7 +20,7 @@ import { metricsText } from '@/i18n/metrics';
 import { metricNames } from '@/i18n/names';
 
 import { DailyProgress } from './DailyProgress';
-import { loadQuickAddTiles, type QuickAddTileData } from './loadQuickAddTiles';
+import { getQuickAddTilesQuery, type QuickAddTileData } from './loadQuickAddTiles';
 import { addAmountToday } from './metricOperations';
 import { showMetricToast } from './showMetricToast';
 
@@ -82,11 +82,7 @@ const QuickAddTile = memo(function QuickAddTile({
 export function QuickAddTiles() {
   const today = useToday();
   const profile = useProfile();
-  const query = useRecordQuery({
-    key: ['quickAddTiles', today, profile.waterUnit],
-    recordKinds: ['metrics', 'goal'],
-    load: (db) => loadQuickAddTiles(db, today, profile),
-  });
+  const query = useRecordQuery(getQuickAddTilesQuery(today, profile));
   return (
     <QueryView query={query} loadingHeight={114}>
       {(tiles) => (

@@ -18,7 +18,7 @@ import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { metricsText } from '@/i18n/metrics';
 import { metricNames } from '@/i18n/names';
 
-import { loadWeekTotals, type WeekTotals } from './loadWeekTotals';
+import { getWeekTotalsQuery, type WeekTotals } from './loadWeekTotals';
 
 const RING_SIZE = 44;
 /** Keeps each word within half the card. */
@@ -112,11 +112,7 @@ function WeekTotalsContent({ summaries, elapsedDayCount }: WeekTotals) {
 export function WeekTotalsCard() {
   const { firstWeekday } = useAppContext().locale;
   const today = useToday();
-  const query = useRecordQuery({
-    key: ['weekTotals', today, firstWeekday],
-    recordKinds: ['metrics', 'goal'],
-    load: (db) => loadWeekTotals(db, today, firstWeekday),
-  });
+  const query = useRecordQuery(getWeekTotalsQuery(today, firstWeekday));
   return <QueryView query={query}>{(totals) => <WeekTotalsContent {...totals} />}</QueryView>;
 }
 

@@ -1,6 +1,7 @@
 import type { WeightPoint } from '@/core/records/metric';
 import type { Db } from '@/db/database';
 import { findLatestWeight, findStartWeightKg } from '@/db/weightRepository';
+import type { RecordQuery } from '@/features/runtime/recordQuery';
 
 export interface LatestWeight {
   weight: WeightPoint | null;
@@ -8,5 +9,12 @@ export interface LatestWeight {
 }
 
 export async function loadLatestWeight(db: Db): Promise<LatestWeight> {
-  return { weight: await findLatestWeight(db), startWeightKg: await findStartWeightKg(db) };
+  const [weight, startWeightKg] = await Promise.all([findLatestWeight(db), findStartWeightKg(db)]);
+  return { weight, startWeightKg };
 }
+
+export const LATEST_WEIGHT_QUERY: RecordQuery<LatestWeight> = {
+  key: ['latestWeight'],
+  recordKinds: ['weights', 'profile'],
+  load: loadLatestWeight,
+};

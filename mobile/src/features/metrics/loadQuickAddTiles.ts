@@ -5,6 +5,7 @@ import type { UnitPreferences } from '@/core/units';
 import type { Db } from '@/db/database';
 import { findDailyTargets } from '@/db/goalRepository';
 import { listDailyTotals, listNewestValues } from '@/db/metricRepository';
+import type { RecordQuery } from '@/features/runtime/recordQuery';
 
 const QUICK_ADD_TYPES = ['water', 'protein'] as const;
 
@@ -21,17 +22,28 @@ export async function loadQuickAddTiles(
   today: IsoDate,
   units: UnitPreferences,
 ): Promise<QuickAddTileData[]> {
-  const dailyTotals = await listDailyTotals(db, { from: today, to: today });
-  const dailyTargets = await findDailyTargets(db);
-  const tiles: QuickAddTileData[] = [];
-  for (const type of QUICK_ADD_TYPES) {
-    const recentValues = await listNewestValues(db, type, USUAL_AMOUNT_SAMPLE_SIZE);
-    tiles.push({
-      type,
-      total: dailyTotals.find((dailyTotal) => dailyTotal.type === type)?.total ?? 0,
-      dailyTarget: dailyTargets[type] ?? null,
-      usualAmount: getUsualAmount(recentValues, listQuickAmounts(type, units)[0]),
-    });
-  }
-  return tiles;
+  const [dailyTotals, dailyTargets, newestValuesByIndex] = await Promise.all([
+    listDailyTotals(db, { from: today, to: today }),
+    findDailyTargets(db),
+    Promise.all(
+      QUICK_ADD_TYPES.map((type) => listNewestValues(db, type, USUAL_AMOUNT_SAMPLE_SIZE)),
+    ),
+  ]);
+  return QUICK_ADD_TYPES.map((type, index) => ({
+    type,
+    total: dailyTotals.find((dailyTotal) => dailyTotal.type === type)?.total ?? 0,
+    dailyTarget: dailyTargets[type] ?? null,
+    usualAmount: getUsualAmount(newestValuesByIndex[index] ?? [], listQuickAmounts(type, units)[0]),
+  }));
+}
+
+export function getQuickAddTilesQuery(
+  today: IsoDate,
+  units: UnitPreferences,
+): RecordQuery<QuickAddTileData[]> {
+  return {
+    key: ['quickAddTiles', today, units.waterUnit],
+    recordKinds: ['metrics', 'goal'],
+    load: (db) => loadQuickAddTiles(db, today, units),
+  };
 }

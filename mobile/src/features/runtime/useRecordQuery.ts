@@ -3,18 +3,10 @@ import { useIsFocused } from 'expo-router';
 
 import type { Db } from '@/db/database';
 
-import type { RecordKind } from './refreshRecords';
+import { toQueryOptions, type RecordQuery } from './recordQuery';
 import { useAppContext } from './useAppContext';
 
-interface QueryOptions {
-  /** A unique name, then every value that the loader closes over. */
-  key: readonly unknown[];
-  /** A write to any of these reloads the query. Empty for a form's initial values. */
-  recordKinds: readonly RecordKind[];
-}
-
-interface RecordQueryOptions<Data> extends QueryOptions {
-  load: (db: Db) => Promise<Data>;
+interface RecordQueryOptions<Data> extends RecordQuery<Data> {
   /** Shows the previous key's data while the next loads, for paging without a flash. */
   keepsPreviousData?: boolean;
 }
@@ -23,15 +15,13 @@ interface RecordQueryOptions<Data> extends QueryOptions {
 export function useRecordQuery<Data>(options: RecordQueryOptions<Data>) {
   const { database } = useAppContext();
   return useQuery({
-    queryKey: options.key,
-    queryFn: () => database.read(options.load),
-    meta: { recordKinds: options.recordKinds },
+    ...toQueryOptions(database, options),
     enabled: useIsFocused(),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }
 
-interface PagedQueryOptions<Item> extends QueryOptions {
+interface PagedQueryOptions<Item> extends Omit<RecordQuery<Item[]>, 'load'> {
   loadPage: (db: Db, page: { limit: number; offset: number }) => Promise<Item[]>;
 }
 

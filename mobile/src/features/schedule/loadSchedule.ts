@@ -5,6 +5,7 @@ import type { Db } from '@/db/database';
 import { findSwitchInstantAfter, listMedicationShots } from '@/db/medicationShotRepository';
 import { findProfile } from '@/db/profileRepository';
 import { listSkippedDoses } from '@/db/skippedDoseRepository';
+import type { RecordQuery } from '@/features/runtime/recordQuery';
 
 /** Enough for the last five gaps, with a margin for same-day shots and skipped doses. */
 const RECENT_SHOT_COUNT = 24;
@@ -25,11 +26,19 @@ export async function loadSchedule(db: Db): Promise<Schedule | null> {
   const oldestShot = recentShots.at(-1);
   if (!oldestShot) return null;
 
-  const switchedAt = (await findSwitchInstantAfter(db, oldestShot)) ?? -Infinity;
-  const skippedDoses = await listSkippedDoses(db, { from: oldestShot.localDate, to: ALL_DATES.to });
+  const [switchedAt, skippedDoses] = await Promise.all([
+    findSwitchInstantAfter(db, oldestShot),
+    listSkippedDoses(db, { from: oldestShot.localDate, to: ALL_DATES.to }),
+  ]);
   return computeSchedule({
     profile,
-    shots: recentShots.filter((shot) => shot.takenAt >= switchedAt).reverse(),
+    shots: recentShots.filter((shot) => shot.takenAt >= (switchedAt ?? -Infinity)).reverse(),
     skippedDoses: skippedDoses.filter((skippedDose) => isSameMedication(skippedDose, medication)),
   });
 }
+
+export const SCHEDULE_QUERY: RecordQuery<Schedule | null> = {
+  key: ['schedule'],
+  recordKinds: ['profile', 'shots', 'skippedDoses'],
+  load: loadSchedule,
+};

@@ -1,11 +1,7 @@
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 
-import { loadSchedule } from './loadSchedule';
+import { SCHEDULE_QUERY } from './loadSchedule';
 
 export function useSchedule() {
-  return useRecordQuery({
-    key: ['schedule'],
-    recordKinds: ['profile', 'shots', 'skippedDoses'],
-    load: loadSchedule,
-  });
+  return useRecordQuery(SCHEDULE_QUERY);
 }

@@ -18,6 +18,11 @@ export function useDayTracking(): void {
 
   useForeground(updateDay);
 
+  // Android can recreate the activity on a later day, while the app context stays in memory.
+  useEffect(() => {
+    context.todayStore.setState(toLocalDate(context.clock.now()), true);
+  }, [context]);
+
   // Each update restarts the timer, because a change of time zone moves midnight.
   useEffect(() => {
     const now = context.clock.now();

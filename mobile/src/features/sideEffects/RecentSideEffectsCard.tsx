@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { listNewestSideEffects } from '@/db/sideEffectRepository';
 import { AppText, Caption } from '@/design/AppText';
 import { TextButton } from '@/design/Button';
 import { Card } from '@/design/Card';
@@ -12,18 +11,13 @@ import { spacing } from '@/design/tokens';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { sideEffectsText } from '@/i18n/sideEffects';
 
+import { RECENT_SIDE_EFFECTS_QUERY } from './recentSideEffectsQuery';
 import { SideEffectRow } from './SideEffectRow';
-
-const ROW_COUNT = 3;
 
 const text = sideEffectsText.recent;
 
 export function RecentSideEffectsCard() {
-  const query = useRecordQuery({
-    key: ['recentSideEffects'],
-    recordKinds: ['sideEffects'],
-    load: (db) => listNewestSideEffects(db, ROW_COUNT),
-  });
+  const query = useRecordQuery(RECENT_SIDE_EFFECTS_QUERY);
   return (
     <QueryView query={query} loadingHeight={100}>
       {(sideEffects) => (

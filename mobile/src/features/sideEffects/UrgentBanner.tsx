@@ -9,7 +9,7 @@ import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { redFlagText } from '@/i18n/redFlags';
 import { sideEffectsText } from '@/i18n/sideEffects';
 
-import { loadUrgentSideEffect } from './loadUrgentSideEffect';
+import { getUrgentSideEffectQuery } from './loadUrgentSideEffect';
 
 const text = sideEffectsText.urgent;
 
@@ -19,11 +19,7 @@ const EXPIRY_MARGIN_MS = 1000;
 /** Advises contacting a provider. It draws nothing unless a recent side effect is urgent. */
 export function UrgentBanner() {
   const { clock } = useAppContext();
-  const query = useRecordQuery({
-    key: ['urgentSideEffect'],
-    recordKinds: ['sideEffects'],
-    load: (db) => loadUrgentSideEffect(db, clock.now()),
-  });
+  const query = useRecordQuery(getUrgentSideEffectQuery(clock));
   const { data, refetch } = query;
   const occurredAt = data?.occurredAt;
 

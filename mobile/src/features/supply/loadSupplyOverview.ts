@@ -4,6 +4,7 @@ import type { Schedule } from '@/core/schedule';
 import { countUsableDoses, findRunOutDate, type SupplyUsage } from '@/core/supplyUsage';
 import type { Db } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
+import type { RecordQuery } from '@/features/runtime/recordQuery';
 
 import { loadSupplyUsages } from './loadSupplyUsages';
 
@@ -55,6 +56,14 @@ export async function loadSupplyRecords(db: Db, today: IsoDate): Promise<SupplyR
   const usages = await loadSupplyUsages(db);
   const profile = usages.length > 0 ? await findProfile(db) : null;
   return { usages, medication: profile?.medication ?? null, today };
+}
+
+export function getSupplyRecordsQuery(today: IsoDate): RecordQuery<SupplyRecords> {
+  return {
+    key: ['supplyOverview', today],
+    recordKinds: ['profile', 'shots', 'supplies'],
+    load: (db) => loadSupplyRecords(db, today),
+  };
 }
 
 export function buildSupplyOverview(

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { getTreatmentWeek } from '@/core/treatmentWeek';
-import { findFirstShot } from '@/db/shotRepository';
 import { AppText } from '@/design/AppText';
 import { IconButton } from '@/design/IconButton';
 import { Column, Row } from '@/design/layout';
@@ -10,14 +9,12 @@ import { useFormatter, useToday } from '@/features/runtime/useAppContext';
 import { useRecordQuery } from '@/features/runtime/useRecordQuery';
 import { todayText } from '@/i18n/today';
 
+import { FIRST_SHOT_QUERY } from './firstShotQuery';
+
 export function TodayHeader() {
   const { formatDate } = useFormatter();
   const today = useToday();
-  const { data: firstShot } = useRecordQuery({
-    key: ['firstShot'],
-    recordKinds: ['shots'],
-    load: findFirstShot,
-  });
+  const { data: firstShot } = useRecordQuery(FIRST_SHOT_QUERY);
 
   const captionParts = [formatDate(today, 'longWeekdayMonthDay')];
   if (firstShot) {
