@@ -1,9 +1,10 @@
 import type { SqlConnection } from './connection';
 import initialMigration from './migrations/0000_initial.sql';
+import replacedSchedulesMigration from './migrations/0001_replaced_schedules.sql';
 import { runInTransaction } from './transaction';
 
 /** Append only: `PRAGMA user_version` is the count of entries that a database has applied. */
-export const MIGRATIONS: readonly string[] = [initialMigration];
+export const MIGRATIONS: readonly string[] = [initialMigration, replacedSchedulesMigration];
 
 export class NewerDatabaseError extends Error {
   constructor(version: number, supportedVersion: number) {

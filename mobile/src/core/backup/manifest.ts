@@ -6,7 +6,7 @@ import { epochMsSchema } from '../records/fields';
 
 export const BACKUP_FORMAT = 'pennant-backup';
 /** Increase this with any change to a backed-up table, and convert the older rows on restore. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
 export const ROWS_PER_PAGE = 500;
 
@@ -15,7 +15,7 @@ const identitySchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.n
 
 const manifestSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.literal(BACKUP_VERSION),
+  version: z.number().int().gte(1).lte(BACKUP_VERSION),
   createdAt: epochMsSchema,
   /** By table name. */
   rowCounts: z.record(z.string(), z.number().int().gte(0)),

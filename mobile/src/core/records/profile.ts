@@ -33,6 +33,26 @@ const currentMedicationFields = {
   doseMg: doseMgSchema.nullable(),
 };
 
+/** The fields that a change of medication can reset. */
+export const scheduleSettingsSchema = z.object({
+  intervalDays: createIntegerSchema(1, MAX_INTERVAL_DAYS, 'interval_out_of_range'),
+  /** Shots before this date do not contribute to the predicted interval. */
+  historyStartDate: isoDateSchema.nullable(),
+  scheduleMode: z.enum(SCHEDULE_MODES),
+  /** 0 is Sunday. Read only when `scheduleMode` is `weekdays`. */
+  scheduleWeekdays: z.array(createIntegerSchema(0, 6, 'invalid')),
+  /** Replaces the next due date while `afterDate` is the date of the last dose. */
+  movedDose: z.object({ afterDate: isoDateSchema, date: isoDateSchema }).nullable(),
+  reminderLeadHours: createIntegerSchema(0, MAX_LEAD_HOURS, 'lead_out_of_range'),
+});
+
+/** The settings that `medication` had until a shot of another medication reset them. */
+const replacedScheduleSchema = z.object({
+  medication: medicationChoiceSchema,
+  replacedAt: epochMsSchema,
+  settings: scheduleSettingsSchema,
+});
+
 export const profileSchema = z
   .object({
     weightUnit: z.enum(WEIGHT_UNITS),
@@ -44,16 +64,10 @@ export const profileSchema = z
     /** What the user last set directly, while a shot overrides it. It returns without that shot. */
     overriddenChoice: z.object(currentMedicationFields).nullable(),
     excludedSites: z.array(z.enum(INJECTION_SITES)),
-    intervalDays: createIntegerSchema(1, MAX_INTERVAL_DAYS, 'interval_out_of_range'),
-    /** Shots before this date do not contribute to the predicted interval. */
-    historyStartDate: isoDateSchema.nullable(),
-    scheduleMode: z.enum(SCHEDULE_MODES),
-    /** 0 is Sunday. Read only when `scheduleMode` is `weekdays`. */
-    scheduleWeekdays: z.array(createIntegerSchema(0, 6, 'invalid')),
-    /** Replaces the next due date while `afterDate` is the date of the last dose. */
-    movedDose: z.object({ afterDate: isoDateSchema, date: isoDateSchema }).nullable(),
+    ...scheduleSettingsSchema.shape,
+    /** At most one per medication, and none for the current one. */
+    replacedSchedules: z.array(replacedScheduleSchema),
     reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
-    reminderLeadHours: createIntegerSchema(0, MAX_LEAD_HOURS, 'lead_out_of_range'),
     areRemindersPaused: z.boolean(),
     showsMedicationInReminders: z.boolean(),
     createdAt: epochMsSchema,
@@ -79,6 +93,7 @@ export const DEFAULT_PROFILE: Profile = {
   scheduleMode: 'history',
   scheduleWeekdays: [],
   movedDose: null,
+  replacedSchedules: [],
   reminderTime: '09:00',
   reminderLeadHours: 0,
   areRemindersPaused: false,

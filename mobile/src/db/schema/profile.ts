@@ -26,6 +26,10 @@ export const profileTable = sqliteTable('profile', {
   areRemindersPaused: integer({ mode: 'boolean' }).notNull(),
   showsMedicationInReminders: integer({ mode: 'boolean' }).notNull(),
   createdAt: integer().notNull(),
+  replacedSchedules: text({ mode: 'json' })
+    .$type<Profile['replacedSchedules']>()
+    .notNull()
+    .default([]),
 });
 
 export const goalTable = sqliteTable('goal', {

@@ -29,6 +29,11 @@ function assertKnownTables({ rowCounts }: Manifest): void {
   }
 }
 
+/** Converts a row of backup `version` to the current version. The result is not validated. */
+function upgradeRow(name: RecordTableName, row: object, version: number): object {
+  return name === 'profile' && version < 2 ? { ...row, replacedSchedules: [] } : row;
+}
+
 export async function openBackupReader(source: ByteSource): Promise<BackupReader> {
   const zip = await openZipReader(source);
   const manifest = await readManifest(zip);
@@ -46,7 +51,10 @@ export async function openBackupReader(source: ByteSource): Promise<BackupReader
         const expectedLength = Math.min(ROWS_PER_PAGE, rowCount - offset);
         // The length is checked first, so that an oversized page is refused without validating it.
         const hasExpectedLength = Array.isArray(page) && page.length === expectedLength;
-        const rows = hasExpectedLength && pageSchema.safeParse(page).data;
+        const rows =
+          hasExpectedLength &&
+          pageSchema.safeParse(page.map((row: object) => upgradeRow(name, row, manifest.version)))
+            .data;
         if (!rows) {
           throw new BackupError('corrupt', `${entryName} is not ${expectedLength} valid rows`);
         }

@@ -107,7 +107,7 @@ it.each([
   ['This isn’t a Pennant backup', () => 'Date,Weight\n'],
   [
     'This backup is from a newer Pennant',
-    () => replaceInEntry(file, 'manifest.json', '"version":1', '"version":2'),
+    () => replaceInEntry(file, 'manifest.json', /"version":\d+/, '"version":999'),
   ],
   ['This backup is damaged', () => replaceInEntry(file, 'records/shots/0.json', '2.5', '-1')],
 ])('says “%s” and changes nothing', async (title, buildContent) => {

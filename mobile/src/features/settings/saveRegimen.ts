@@ -14,6 +14,7 @@ export function saveRegimen(context: AppContext, regimen: RegimenInput): Promise
     const updatedProfile = {
       ...applyMedication(profile, medication, regimen.medication.doseMg),
       overriddenChoice: null,
+      replacedSchedules: [],
       // A shot can be dated up to an hour ahead of the clock.
       medicationSetAt: Math.max(context.clock.now().getTime(), (newestShot?.takenAt ?? 0) + 1),
     };

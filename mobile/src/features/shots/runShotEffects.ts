@@ -25,15 +25,17 @@ async function changeMedication(
   update: (profile: Profile) => Profile,
 ): Promise<void> {
   await updateProfile(context, update);
-  const { medication, doseMg } = update(profile);
+  const updatedProfile = update(profile);
+  const { medication, doseMg } = updatedProfile;
   if (!medication || doseMg === null) return;
   const isUnchangedMedication = isCurrentMedication(medication, profile);
   if (isUnchangedMedication && doseMg === profile.doseMg) return;
 
   const dose = context.formatter.formatDose(doseMg);
+  const isScheduleReset = hasCustomSchedule(profile) && !hasCustomSchedule(updatedProfile);
   const message = isUnchangedMedication
     ? shotsText.doseChanged(dose)
-    : shotsText.medicationChanged(getMedicationName(medication), dose, hasCustomSchedule(profile));
+    : shotsText.medicationChanged(getMedicationName(medication), dose, isScheduleReset);
   context.showToast({ message, tone: 'info', channel: TOAST_CHANNEL });
 }
 
@@ -62,10 +64,12 @@ async function followNewestShot(
   const profile = await context.database.read(findProfile);
   if (!profile) return;
   const shot = await findFollowedShot(context, profile, previousNewestShot);
+  const now = context.clock.now();
   if (!shot || !overridesChoice(shot, profile)) {
-    if (profile.overriddenChoice) await changeMedication(context, profile, restoreChoice);
+    if (!profile.overriddenChoice) return;
+    await changeMedication(context, profile, (stored) => restoreChoice(stored, now));
   } else if (detectMedicationChange(profile, shot) !== 'none') {
-    await changeMedication(context, profile, (stored) => followShot(stored, shot));
+    await changeMedication(context, profile, (stored) => followShot(stored, shot, now));
   }
 }
 

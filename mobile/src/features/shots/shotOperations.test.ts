@@ -1,3 +1,4 @@
+import type { Profile } from '@/core/records/profile';
 import { findProfile } from '@/db/profileRepository';
 import { createMedicationInput } from '@/features/medication/medicationInput';
 import { saveRegimen } from '@/features/settings/saveRegimen';
@@ -67,4 +68,64 @@ it('says that a shot of another medication has reset a custom schedule', async (
   await saveShot(context, buildShot('2027-01-11', { medicationId: 'mounjaro' }));
 
   expect(context.toastStore.getState().toasts[0]?.message).toMatch(/schedule was reset/);
+});
+
+describe('a custom schedule that a shot of another medication replaced', () => {
+  const SCHEDULE = {
+    scheduleMode: 'weekdays',
+    scheduleWeekdays: [4],
+    historyStartDate: '2026-12-01',
+    movedDose: { afterDate: '2027-01-07', date: '2027-01-15' },
+    reminderLeadHours: 24,
+  } satisfies Partial<Profile>;
+  const MISTAKEN_SHOT = buildShot('2027-01-11', { medicationId: 'saxenda', doseMg: 0.6 });
+
+  async function saveMistakenShot(shots = [buildShot('2027-01-07')]) {
+    const context = await createTestContext({ profile: buildProfile(SCHEDULE), shots });
+    await saveShot(context, MISTAKEN_SHOT);
+    return context;
+  }
+
+  it('returns when that shot is deleted days later', async () => {
+    const context = await saveMistakenShot();
+    context.clock.setNow(new Date('2027-01-16T09:00'));
+
+    await deleteShot(context, MISTAKEN_SHOT);
+
+    expect(await context.database.read(findProfile)).toMatchObject(SCHEDULE);
+  });
+
+  it('returns when that shot was the only one and is deleted', async () => {
+    const context = await saveMistakenShot([]);
+
+    await deleteShot(context, MISTAKEN_SHOT);
+
+    expect(await context.database.read(findProfile)).toMatchObject(SCHEDULE);
+  });
+
+  it('returns when that shot is edited to the previous medication', async () => {
+    const context = await saveMistakenShot();
+
+    await saveShot(context, { ...MISTAKEN_SHOT, medicationId: 'zepbound', doseMg: 2.5 });
+
+    expect(await context.database.read(findProfile)).toMatchObject(SCHEDULE);
+  });
+
+  it('returns after a second mistaken medication', async () => {
+    const context = await saveMistakenShot();
+    await saveShot(context, { ...MISTAKEN_SHOT, medicationId: 'wegovy' });
+
+    await deleteShot(context, MISTAKEN_SHOT);
+
+    expect(await context.database.read(findProfile)).toMatchObject(SCHEDULE);
+  });
+
+  it('does not return when the user switches back weeks later', async () => {
+    const context = await saveMistakenShot();
+    context.clock.setNow(new Date('2027-02-01T12:00'));
+
+    await saveShot(context, buildShot('2027-02-01'));
+
+    expect(await context.database.read(findProfile)).toMatchObject({ scheduleMode: 'history' });
+  });
 });

@@ -1,0 +1,1 @@
+ALTER TABLE `profile` ADD `replaced_schedules` text DEFAULT '[]' NOT NULL;
