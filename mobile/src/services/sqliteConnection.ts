@@ -5,8 +5,8 @@ import type { SqlConnection } from '@/db/connection';
 const DATABASE_FILE_NAME = 'pennant.db';
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
-  // A retry or a recreated Android activity opens the database again. By default both handles
-  // share one connection, which Android closes when the first handle is garbage-collected.
+  // A retry opens the database again. By default both handles share one connection, which Android
+  // closes when the first handle is garbage-collected.
   const sqlite = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
   return {
     execute: (sql) => sqlite.execAsync(sql),
