@@ -35,9 +35,7 @@ it('shows the other cards of Today when one query fails at launch', async () => 
 
 it('shows the other cards of Today when one query outlasts the prefetch timeout', async () => {
   const services = await createSeededServices({ shots: [buildShot('2027-01-07')] });
-  const { query } = services.connection;
-  services.connection.query = (sql, parameters) =>
-    sql.includes('from "supplies"') ? new Promise(() => undefined) : query(sql, parameters);
+  services.connection.pendingSqlPattern = /from "supplies"/;
 
   mountApp(services);
   await act(() => jest.advanceTimersByTimeAsync(500));
