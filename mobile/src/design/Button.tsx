@@ -73,13 +73,27 @@ interface TextButtonProps {
   /** Needed when `label` alone is ambiguous, such as a second “Change” on one screen. */
   accessibilityLabel?: string;
   color?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextButton({ label, onPress, accessibilityLabel, color, style }: TextButtonProps) {
+export function TextButton({
+  label,
+  onPress,
+  accessibilityLabel,
+  color,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+}: TextButtonProps) {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.text, style]}>
-      <AppText variant="label" tone="primary" color={color} align="center">
+      <AppText
+        variant="label"
+        tone="primary"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -16,6 +16,7 @@ import { useTheme } from './useTheme';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
+const MAX_TOAST_FONT_SCALE = 1.5;
 
 /** Clears the tab bar's raised button and a form's pinned button. */
 const BOTTOM_OFFSET = 88;
@@ -42,13 +43,14 @@ function ToastView({ toast, store }: { toast: VisibleToast; store: ToastStore })
   return (
     <Entrance style={[styles.toast, { backgroundColor: colors.toast }]}>
       <ToneIcon color={color} size={20} />
-      <AppText tone="onToast" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <AppText tone="onToast" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <TextButton
           label={action.label}
           color={colors.toastAction}
+          maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
           onPress={() => {
             store.getState().dismissToast(id);
             action.onPress();

@@ -113,7 +113,11 @@ export function WeekTotalsCard() {
   const { firstWeekday } = useAppContext().locale;
   const today = useToday();
   const query = useRecordQuery(getWeekTotalsQuery(today, firstWeekday));
-  return <QueryView query={query}>{(totals) => <WeekTotalsContent {...totals} />}</QueryView>;
+  return (
+    <QueryView query={query} loadingHeight={150}>
+      {(totals) => <WeekTotalsContent {...totals} />}
+    </QueryView>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ import { MedicationLine } from './MedicationLine';
 import { useSchedule } from './useSchedule';
 
 const text = scheduleText.card;
-const LOADING_HEIGHT = 256;
+const LOADING_HEIGHT = 266;
 
 function openShotForm(): void {
   router.navigate('/log/shot');

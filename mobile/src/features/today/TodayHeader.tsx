@@ -24,7 +24,7 @@ export function TodayHeader() {
   return (
     <Row>
       <Column fill>
-        <AppText variant="caption" tone="onHero">
+        <AppText variant="caption" tone="onHero" maxFontSizeMultiplier={1.5}>
           {captionParts.join(' · ')}
         </AppText>
         <AppText variant="display" tone="onHero" role="heading">
