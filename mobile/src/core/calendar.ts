@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, getWeekRange, listDates, toLocalDate, type IsoDate } from './dates';
-import { getMonthRange } from './months';
 import { sumEntryValues } from './metricSummary';
+import { getMonthRange } from './months';
 import { METRIC_TYPES, type MetricEntry, type MetricType } from './records/metric';
 import type { Shot } from './records/shot';
 import type { SideEffect } from './records/sideEffect';

@@ -1,7 +1,7 @@
 import { addDays, ALL_DATES, type DateRange, type IsoDate } from '@/core/dates';
-import { addMonths } from '@/core/months';
 import { listDoseDates } from '@/core/doseDates';
 import { groupDosePeriods, type DosePeriod } from '@/core/dosePeriods';
+import { addMonths } from '@/core/months';
 import { computeOnTimeRate, type OnTimeRate } from '@/core/onTimeRate';
 import { isSameMedication } from '@/core/records/medication';
 import type { WeightPoint } from '@/core/records/metric';
